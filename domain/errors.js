@@ -1,0 +1,23 @@
+/** HTTP status of each `code` that an API error can carry. */
+export const ERROR_STATUS_BY_CODE = {
+  unauthorized: 401,
+  code_invalid: 401,
+  payment_declined: 402,
+  forbidden: 403,
+  account_suspended: 403,
+  not_found: 404,
+  idempotency_conflict: 409,
+  too_large: 413,
+  invalid: 422,
+  invalid_image: 422,
+  post_full: 422,
+  post_closed: 422,
+  already_applied: 422,
+  application_in_progress: 422,
+  price_changed: 422,
+  illegal_move: 422,
+  chat_closed: 422,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+};
