@@ -1,0 +1,58 @@
+import { resizeRegion } from './sampling.js';
+
+/** The darkest and brightest value in each cell and its eight neighbors. */
+function getLocalExtremes({ pixels, width, height }, cellWidth, cellHeight) {
+  // Interpolation needs at least two cells on each axis.
+  const columnCount = Math.max(2, Math.ceil(width / cellWidth));
+  const rowCount = Math.max(2, Math.ceil(height / cellHeight));
+  const minima = new Float32Array(columnCount * rowCount).fill(255);
+  const maxima = new Float32Array(columnCount * rowCount);
+
+  for (let row = 0; row < rowCount; row++) {
+    for (let column = 0; column < columnCount; column++) {
+      let minimum = 255;
+      let maximum = 0;
+      const right = Math.min(width, (column + 1) * cellWidth);
+      const bottom = Math.min(height, (row + 1) * cellHeight);
+      for (let y = row * cellHeight; y < bottom; y++) {
+        for (let x = column * cellWidth; x < right; x++) {
+          const value = pixels[y * width + x];
+          if (value < minimum) minimum = value;
+          if (value > maximum) maximum = value;
+        }
+      }
+      for (let y = Math.max(0, row - 1); y < Math.min(rowCount, row + 2); y++) {
+        for (let x = Math.max(0, column - 1); x < Math.min(columnCount, column + 2); x++) {
+          const index = y * columnCount + x;
+          minima[index] = Math.min(minima[index], minimum);
+          maxima[index] = Math.max(maxima[index], maximum);
+        }
+      }
+    }
+  }
+  return { minima, maxima, columnCount, rowCount };
+}
+
+/**
+ * Converts brightness to ink coverage (0 is background, 1 is ink) by a local contrast stretch,
+ * which undoes dim light, shadows and partial glare. Contrast below `minContrastRatio` of the
+ * raster's highest, or below `minContrast` gray levels, is not amplified to full ink.
+ */
+export function extractInk(raster, { cellWidth, cellHeight, minContrastRatio, minContrast = 1 }) {
+  const { width, height } = raster;
+  const { minima, maxima, columnCount, rowCount } = getLocalExtremes(raster, cellWidth, cellHeight);
+  const cellContrasts = maxima.map((maximum, index) => maximum - minima[index]);
+  const contrastFloor = Math.max(minContrast, minContrastRatio * Math.max(...cellContrasts));
+
+  const region = { left: 0, top: 0, right: width / cellWidth, bottom: height / cellHeight };
+  const upsampleCells = (pixels) =>
+    resizeRegion({ pixels, width: columnCount, height: rowCount }, region, width, height).pixels;
+  const backgrounds = upsampleCells(maxima);
+  const contrasts = upsampleCells(cellContrasts.map((value) => Math.max(value, contrastFloor)));
+
+  const pixels = new Float32Array(width * height);
+  for (let index = 0; index < pixels.length; index++) {
+    pixels[index] = (backgrounds[index] - raster.pixels[index]) / contrasts[index];
+  }
+  return { pixels, width, height };
+}

@@ -1,0 +1,87 @@
+import { availableParallelism } from 'node:os';
+import { fileURLToPath } from 'node:url';
+
+import workerpool from 'workerpool';
+
+import { CardReaderError } from './errors.js';
+
+export { CardReaderError };
+
+const WORKER_PATH = fileURLToPath(new URL('./worker.js', import.meta.url));
+const STARTUP_TIMEOUT_MS = 60_000;
+const MAX_DEFAULT_WORKER_COUNT = 4;
+
+/** Half of the cores, so that the API and PostgreSQL keep the rest. */
+function getDefaultWorkerCount() {
+  return Math.min(MAX_DEFAULT_WORKER_COUNT, Math.ceil(availableParallelism() / 2));
+}
+
+function createPool(workerCount) {
+  return workerpool.pool(WORKER_PATH, {
+    // Terminating a worker thread during inference aborts the whole process.
+    workerType: 'process',
+    minWorkers: workerCount,
+    maxWorkers: workerCount,
+    // Workers parse untrusted images, so they inherit none of the server's secrets.
+    forkOpts: { serialization: 'advanced', env: { ORT_DISABLE_TELEMETRY: '1' } },
+  });
+}
+
+function convertPoolError(error) {
+  // An error loses its class, but not its properties, on the way from the worker.
+  if (error.name === 'CardReaderError') return new CardReaderError(error.code);
+  if (error instanceof workerpool.Promise.TimeoutError) return new CardReaderError('timeout');
+  return new CardReaderError('worker_failed', { cause: error });
+}
+
+/**
+ * Starts the worker processes and waits until they have loaded the models. If they cannot, the
+ * cause is logged and `isAvailable` is false. `timeoutMs` excludes the time spent in the queue.
+ */
+export async function createCardReader({
+  logger,
+  workerCount = getDefaultWorkerCount(),
+  maxQueueSize = 8 * workerCount,
+  timeoutMs = 15_000,
+}) {
+  const pool = createPool(workerCount);
+  let isAvailable = true;
+  let pendingCount = 0;
+
+  async function readCard(photoBuffer) {
+    if (!isAvailable) throw new CardReaderError('unavailable');
+    if (pendingCount >= workerCount + maxQueueSize) throw new CardReaderError('queue_full');
+    pendingCount += 1;
+    try {
+      return await pool.exec('readCard', [photoBuffer]).timeout(timeoutMs);
+    } catch (error) {
+      throw convertPoolError(error);
+    } finally {
+      pendingCount -= 1;
+    }
+  }
+
+  async function close() {
+    isAvailable = false;
+    await pool.terminate(true);
+  }
+
+  try {
+    await Promise.all(
+      Array.from({ length: workerCount }, () =>
+        pool.exec('waitUntilReady').timeout(STARTUP_TIMEOUT_MS),
+      ),
+    );
+  } catch (error) {
+    logger.warn({ err: error }, 'Card reader is unavailable: a worker failed to load the models');
+    await close();
+  }
+
+  return {
+    get isAvailable() {
+      return isAvailable;
+    },
+    readCard,
+    close,
+  };
+}

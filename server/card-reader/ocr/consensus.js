@@ -1,0 +1,30 @@
+import { findMaximum, getSum } from '../statistics.js';
+
+const CONCLUSIVE_CONFIDENCE = 0.93;
+
+/**
+ * Combines readings of one line. Agreement raises the confidence of the best-supported text, and
+ * each confident reading of another text lowers it.
+ */
+export function combineReadings(readings) {
+  const getSupport = (subset) => getSum(subset.map(({ confidence }) => confidence ** 3));
+  const getAgreeing = ({ text }) => readings.filter((reading) => reading.text === text);
+  const winner = findMaximum(readings, (reading) => getSupport(getAgreeing(reading)));
+  const agreeing = getAgreeing(winner);
+  const [best, second = 0] = agreeing.map(({ confidence }) => confidence).sort((a, b) => b - a);
+  if (best === 0) return winner;
+
+  // Readings of the same pixels are correlated, so a second one removes at most half of the doubt.
+  const jointConfidence = 1 - (1 - best) * (1 - second / 2);
+  return { ...winner, confidence: (jointConfidence * getSupport(agreeing)) / getSupport(readings) };
+}
+
+/** Calls `readAtScale` with one scale after another until the combined reading is conclusive. */
+export async function confirmReading(firstReading, scales, readAtScale) {
+  const readings = [firstReading];
+  for (const scale of scales) {
+    if (combineReadings(readings).confidence >= CONCLUSIVE_CONFIDENCE) break;
+    readings.push(await readAtScale(scale));
+  }
+  return combineReadings(readings);
+}

@@ -1,0 +1,87 @@
+/**
+ * @typedef {object} Character
+ * @property {string} symbol
+ * @property {number} probability
+ * @property {number} x Position in the line strip.
+ * @property {number} spaceProbability Of a space between the previous character and this one.
+ */
+
+const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+const BRACKETS = { '(': '(（[【', ')': ')）]】' };
+const HYPHEN = { '-': '-—一－~' };
+const MIN_PROBABILITY = 0.1;
+
+const mapToSelf = (symbols) => Object.fromEntries([...symbols].map((symbol) => [symbol, symbol]));
+const DIGITS = mapToSelf('0123456789');
+const CASELESS_LETTERS = Object.fromEntries(
+  LETTERS.map((letter) => [letter, letter + letter.toLowerCase()]),
+);
+
+// An alphabet maps each output symbol to the model classes whose probabilities count for it.
+export const NUMBER_ALPHABET = { ...DIGITS, ...HYPHEN, 0: '0Oo', 1: '1Il' };
+export const NAME_ALPHABET = {
+  ...CASELESS_LETTERS,
+  ...BRACKETS,
+  ...HYPHEN,
+  "'": "'’",
+  I: 'Ii1l',
+  L: 'L',
+  O: 'Oo0',
+};
+export const MIXED_ALPHABET = {
+  ...mapToSelf(Object.values(CASELESS_LETTERS).join('')),
+  ...DIGITS,
+  ...BRACKETS,
+  ...HYPHEN,
+  '/': '/',
+};
+
+function findBestSymbol(step, alphabet) {
+  const blankProbability = step.getProbability('') + step.getProbability(' ');
+  let best = { symbol: '', probability: Math.max(blankProbability, MIN_PROBABILITY) };
+  for (const symbol in alphabet) {
+    let probability = 0;
+    for (const modelClass of alphabet[symbol]) probability += step.getProbability(modelClass);
+    if (probability > best.probability) best = { symbol, probability };
+  }
+  return best;
+}
+
+/**
+ * Greedy CTC decoding. Probabilities are not renormalized to the alphabet, so that text in another
+ * script stays improbable.
+ *
+ * @returns {Character[]}
+ */
+export function decodeCharacters(steps, alphabet) {
+  const characters = [];
+  let previousSymbol = '';
+  let spaceProbability = 0;
+  for (const step of steps) {
+    const { symbol, probability } = findBestSymbol(step, alphabet);
+    if (symbol === '') {
+      spaceProbability = Math.max(spaceProbability, step.getProbability(' '));
+    } else if (symbol === previousSymbol) {
+      const character = characters.at(-1);
+      character.probability = Math.max(character.probability, probability);
+      character.x = (character.x + step.x) / 2;
+    } else {
+      characters.push({ symbol, probability, x: step.x, spaceProbability });
+      spaceProbability = 0;
+    }
+    previousSymbol = symbol;
+  }
+  return characters;
+}
+
+export function joinSymbols(characters) {
+  return characters.map(({ symbol }) => symbol).join('');
+}
+
+export function decodeText(steps, alphabet) {
+  return joinSymbols(decodeCharacters(steps, alphabet));
+}
+
+export function getLowestProbability(characters) {
+  return Math.min(...characters.map(({ probability }) => probability));
+}
