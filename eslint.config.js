@@ -1,6 +1,6 @@
 import js from '@eslint/js';
-import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
 const APP_FILES = ['index.js', 'App.js', 'src/**'];

@@ -1,0 +1,5 @@
+export default {
+  presets: ['babel-preset-expo'],
+  // Jest runs CommonJS, where import() is unavailable.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};
