@@ -16,6 +16,7 @@ export const postFieldsSchema = z.object({
   body: createTextField({ max: POST_BODY_MAX_LENGTH, isMultiline: true }),
   photoUrls: z
     .array(photoUrlField)
+    .overwrite((photoUrls) => [...new Set(photoUrls)])
     .refine(
       (photoUrls) => photoUrls.length <= POST_MAX_PHOTOS,
       createRule('tooManyPhotos', { max: POST_MAX_PHOTOS }),

@@ -30,3 +30,7 @@ export function getOperatorMoves({ state, fulfilment }) {
 export function canUserCancel({ state }) {
   return state === 'submitted';
 }
+
+export function canOperatorAmend({ state }) {
+  return state !== 'pending_payment' && UNFINISHED_SIM_STATES.includes(state);
+}

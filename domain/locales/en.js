@@ -26,4 +26,7 @@ export default {
   slotsBelowFilled: 'You have already hired {{min}}, so enter {{min}} or more.',
   tooManyPhotos: 'Add at most {{max}} photos.',
   tradeOnly: 'This is for the used trade board only.',
+  roleAlreadySet: 'The role cannot be changed once it is chosen.',
+  notOffered: 'This is no longer available. Choose another one.',
+  photoUnavailable: 'One of the photos is no longer available. Add it again.',
 };

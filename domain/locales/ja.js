@@ -26,4 +26,7 @@ export default {
   slotsBelowFilled: 'すでに{{min}}名を採用しています。{{min}}名以上にしてください。',
   tooManyPhotos: '写真は{{max}}枚までです。',
   tradeOnly: '中古取引の掲示板でのみ使えます。',
+  roleAlreadySet: '利用区分は一度選ぶと変更できません。',
+  notOffered: '現在ご利用いただけません。別のものを選んでください。',
+  photoUnavailable: '使用できない写真があります。もう一度追加してください。',
 };

@@ -26,4 +26,7 @@ export default {
   slotsBelowFilled: '이미 {{min}}명을 채용했어요. {{min}}명 이상으로 입력해 주세요.',
   tooManyPhotos: '사진은 {{max}}장까지 올릴 수 있어요.',
   tradeOnly: '중고거래 게시판에서만 사용할 수 있어요.',
+  roleAlreadySet: '회원 유형은 한 번 선택하면 바꿀 수 없어요.',
+  notOffered: '지금은 이용할 수 없어요. 다른 항목을 선택해 주세요.',
+  photoUnavailable: '사용할 수 없는 사진이 있어요. 다시 추가해 주세요.',
 };

@@ -26,4 +26,7 @@ export default {
   slotsBelowFilled: 'Bạn đã tuyển {{min}} người, hãy nhập từ {{min}} trở lên.',
   tooManyPhotos: 'Chỉ thêm được tối đa {{max}} ảnh.',
   tradeOnly: 'Mục này chỉ dành cho chuyên mục đồ cũ.',
+  roleAlreadySet: 'Không thể đổi vai trò sau khi đã chọn.',
+  notOffered: 'Lựa chọn này không còn nữa. Hãy chọn mục khác.',
+  photoUnavailable: 'Có ảnh không còn dùng được. Hãy thêm lại ảnh đó.',
 };

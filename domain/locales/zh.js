@@ -26,4 +26,7 @@ export default {
   slotsBelowFilled: '已录用 {{min}} 人，人数不能少于 {{min}}。',
   tooManyPhotos: '最多可添加 {{max}} 张照片。',
   tradeOnly: '此项仅适用于二手交易版块。',
+  roleAlreadySet: '身份一经选择无法更改。',
+  notOffered: '该选项已不可用，请选择其他选项。',
+  photoUnavailable: '有照片已失效，请重新添加。',
 };
