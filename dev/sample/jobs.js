@@ -1,0 +1,112 @@
+import { RESTAURANT_ROLES } from './text/restaurant-roles.js';
+import { SCHEDULES } from './text/schedules.js';
+import { SHOP_ROLES } from './text/shop-roles.js';
+
+const ROLES = { ...RESTAURANT_ROLES, ...SHOP_ROLES };
+
+// Columns: name, employer, job type, area, then optionally the address and its position.
+const WORKPLACES = {
+  sodam: ['Sodam Kitchen', 'employer', 'restaurant', 'seoul-seodaemun', '창천동', 37.558, 126.937],
+  onda: ['Cafe Onda', 'employer', 'cafe', 'seoul-mapo', '연남동', 37.562, 126.924],
+  haru: ['Haru Mart', 'doyun', 'convenience_store', 'seoul-yongsan'],
+  bomnal: ['Bomnal 24', 'doyun', 'convenience_store', 'seoul-gwanak'],
+  hwaro: ['Hwaro House', 'hyunwoo', 'restaurant', 'seoul-gangnam', '역삼동', 37.5, 127.03],
+  golmok: ['Golmok Gukbap', 'hyunwoo', 'restaurant', 'busan', '부전동', 35.157, 129.059],
+  hanok: ['Hanok Table', 'seoyeon', 'restaurant', 'seoul-jongno', '익선동', 37.574, 126.99],
+  kkokko: ['Kkokko Chicken', 'doyun', 'restaurant', 'seoul-gwangjin'],
+  dalbit: ['Dalbit Bunsik', 'eunji', 'restaurant', 'seoul-dongdaemun'],
+  bibim: ['Bibim Garden', 'seoyeon', 'restaurant', 'seoul-jung', '명동', 37.563, 126.985],
+  sanho: ['Sanho Seafood', 'hyunwoo', 'restaurant', 'incheon'],
+  maru: ['Maru Galbi', 'hyunwoo', 'restaurant', 'daegu'],
+  pho: ['Phở Hương', 'huong', 'restaurant', 'gyeonggi', 'Wongok-dong, Ansan', 37.33, 126.79],
+  menya: ['Menya Mori', 'kenji', 'restaurant', 'seoul-mapo'],
+  lanzhou: ['Lina Noodle Bar', 'lina', 'restaurant', 'seoul-yeongdeungpo'],
+  forest: ['Forest Roasters', 'eunji', 'cafe', 'seoul-seongdong', '성수동', 37.545, 127.05],
+  milbat: ['Milbat Bakery', 'seoyeon', 'cafe', 'seoul-songpa'],
+  gureum: ['Cafe Gureum', 'eunji', 'cafe', 'seoul-seongbuk'],
+  pado: ['Pado Coffee', 'doyun', 'cafe', 'busan', '광안동', 35.154, 129.118],
+  chaek: ['Chaekbang Coffee', 'seoyeon', 'cafe', 'daejeon'],
+  pearl: ['Pearl & Leaf', 'lina', 'cafe', 'seoul-seodaemun'],
+  sunday: ['Sunday Porch', 'oliver', 'cafe', 'seoul-yongsan', 'Itaewon-dong', 37.535, 126.993],
+  gyul: ['Gyul Tree Cafe', 'eunji', 'cafe', 'jeju'],
+  dosirak: ['Dosirak Day', 'doyun', 'delivery', 'seoul-guro'],
+  stay: ['Stay Namsan', 'oliver', 'other', 'seoul-jung'],
+};
+
+// Newest first. Columns: workplace, role, schedule, won above the minimum wage, slots.
+const JOB_ROWS = [
+  ['sodam', 'eveningServer', 'weekdayEvening', 1_300, 3],
+  ['onda', 'weekendBarista', 'weekendDay', 1_800, 2],
+  ['haru', 'morningCashier', 'weekdayMorning', 500, 2],
+  ['onda', 'cafeOpener', 'weekdayMorning', 800, 1],
+  ['pho', 'noodleCook', 'weekdayEvening', 1_800, 2],
+  ['hwaro', 'grillServer', 'weekendEvening', 3_300, 4],
+  ['forest', 'dessertHelper', 'twoAfternoons', 800, 2],
+  ['hanok', 'touristHost', 'weekendDay', 2_300, 2],
+  ['pearl', 'teaMaker', 'twoAfternoons', 300, 3],
+  ['menya', 'kitchenHelper', 'weekdayLunch', 1_100, 1],
+  ['dosirak', 'rider', 'weekdayLunch', 3_300, 3],
+  ['milbat', 'bakeryCounter', 'weekdayMorning', 600, 2],
+  ['golmok', 'lunchServer', 'weekdayLunch', 300, 2],
+  ['stay', 'guesthouseStaff', 'weekendDay', 1_300, 2],
+  ['kkokko', 'packer', 'weekendEvening', 1_000, 2],
+  ['sunday', 'dessertHelper', 'weekendDay', 2_100, 2],
+  ['bibim', 'dishwasher', 'weekdayEvening', 1_500, 1],
+  ['bomnal', 'nightClerk', 'weekendNight', 5_400, 1],
+  ['pado', 'cafeCloser', 'twoEvenings', 300, 2],
+  ['dalbit', 'kitchenHelper', 'twoAfternoons', 0, 2],
+  ['lanzhou', 'noodleCook', 'weekdayLunch', 2_300, 1],
+  ['gureum', 'cafeCloser', 'weekdayEvening', 300, 2],
+  ['sanho', 'dishwasher', 'weekendEvening', 1_800, 3],
+  ['maru', 'grillServer', 'weekdayEvening', 1_800, 3],
+  ['chaek', 'dessertHelper', 'weekendDay', 0, 1],
+  ['bibim', 'touristHost', 'weekdayLunch', 2_800, 3],
+  ['gyul', 'bakeryCounter', 'weekendDay', 1_300, 2],
+  ['hwaro', 'dishwasher', 'weekdayEvening', 2_300, 2],
+  ['sodam', 'kitchenHelper', 'weekdayLunch', 800, 2],
+  ['forest', 'weekendBarista', 'weekendDay', 2_300, 2],
+  ['pho', 'lunchServer', 'weekdayLunch', 300, 2],
+  ['haru', 'nightClerk', 'weekendNight', 5_600, 1],
+  ['menya', 'eveningServer', 'twoEvenings', 1_100, 2],
+  ['milbat', 'dessertHelper', 'weekendDay', 1_000, 1],
+  ['hanok', 'kitchenHelper', 'weekdayEvening', 1_300, 2],
+  ['sunday', 'cafeOpener', 'weekdayMorning', 1_300, 1],
+  ['kkokko', 'eveningServer', 'weekendEvening', 1_300, 3],
+  ['pearl', 'cafeCloser', 'weekendEvening', 600, 2],
+  ['golmok', 'dishwasher', 'twoEvenings', 500, 1],
+  ['dalbit', 'packer', 'weekdayLunch', 0, 1],
+  ['pado', 'weekendBarista', 'weekendDay', 800, 3],
+  ['lanzhou', 'eveningServer', 'weekdayEvening', 800, 2],
+  ['bomnal', 'morningCashier', 'weekdayMorning', 0, 1],
+  ['gureum', 'teaMaker', 'twoAfternoons', 100, 1],
+  ['sanho', 'kitchenHelper', 'weekendDay', 1_300, 2],
+  ['dosirak', 'packer', 'weekdayMorning', 500, 2],
+  ['maru', 'dishwasher', 'weekendEvening', 1_000, 1],
+  ['chaek', 'cafeOpener', 'weekdayMorning', 0, 1],
+  ['bibim', 'lunchServer', 'weekdayLunch', 1_300, 4],
+  ['gyul', 'cafeCloser', 'twoEvenings', 800, 2],
+  ['hwaro', 'touristHost', 'weekdayEvening', 3_800, 1],
+  ['forest', 'cafeOpener', 'weekdayMorning', 1_300, 2],
+  ['pho', 'packer', 'weekendEvening', 300, 1],
+  ['menya', 'noodleCook', 'weekendEvening', 2_800, 1],
+  ['milbat', 'cafeCloser', 'twoEvenings', 500, 2],
+  ['hanok', 'eveningServer', 'weekendEvening', 1_800, 2],
+  ['golmok', 'kitchenHelper', 'weekdayMorning', 500, 1],
+  ['sunday', 'bakeryCounter', 'twoAfternoons', 1_000, 1],
+  ['kkokko', 'kitchenHelper', 'weekdayEvening', 1_100, 2],
+  ['sodam', 'dishwasher', 'weekendEvening', 1_300, 2],
+];
+
+export const CLOSED_JOB_KEYS = ['sodam/dishwasher'];
+
+export const JOBS = JOB_ROWS.map(([workplaceKey, role, schedule, payAboveMinimumKrw, slots]) => {
+  const [workplace, employer, jobType, area, address, lat, lng] = WORKPLACES[workplaceKey];
+  return {
+    key: `${workplaceKey}/${role}`,
+    employer,
+    payAboveMinimumKrw,
+    ...ROLES[role],
+    schedule: SCHEDULES[schedule],
+    fields: { workplace, jobType, area, address, lat, lng, slots },
+  };
+});
