@@ -3,6 +3,7 @@ import Fastify from 'fastify';
 
 import { registerApi } from './api.js';
 import { registerChatSocket } from './features/chat/socket.js';
+import { registerMapPage } from './features/map/routes.js';
 import { sendError, sendNotFound } from './http/errors.js';
 import { registerWebApp } from './http/web-app.js';
 
@@ -13,6 +14,7 @@ async function registerPages(app, { settings }) {
   await app.register(fastifyCompress, { globalDecompression: false });
   app.get('/', { exposeHeadRoute: true }, (request, reply) => reply.redirect('/app/'));
   await app.register(registerWebApp, { prefix: '/app', settings });
+  await app.register(registerMapPage, { settings });
 }
 
 /** Builds the HTTP and socket server without listening. */
