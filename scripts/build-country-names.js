@@ -15,5 +15,5 @@ function getCountryName(code, language) {
 for (const language of LANGUAGES) {
   const entries = COUNTRY_CODES.map((code) => [code, getCountryName(code, language)]);
   const json = JSON.stringify(Object.fromEntries(entries), null, 2);
-  await writeFile(`src/locales/countries/${language}.json`, `${json}\n`);
+  await writeFile(`src/locales/countries/${language}.js`, `export default ${json};\n`);
 }
