@@ -1,0 +1,99 @@
+import { useController } from 'react-hook-form';
+import { Switch } from 'react-native';
+
+import { FieldError } from './FieldFrame.js';
+import { colors, tones } from '../../styles/index.js';
+import { Card } from '../Card.js';
+import { Summary } from '../Facts.js';
+import { Tile } from '../Icon.js';
+import { Column, Row } from '../Layout.js';
+import { SegmentedControl } from '../SegmentedControl.js';
+import { CheckMark, OptionRow } from '../Selection.js';
+import { Text } from '../Text.js';
+import { Touchable } from '../Touchable.js';
+
+const SWITCH_TRACK_COLORS = { true: colors.primary, false: colors.edge };
+
+export function CheckboxField({ control, name, label, onChange }) {
+  const { field, fieldState, selectValue } = useSingleChoice({ control, name, onChange });
+  const { ref, value } = field;
+  return (
+    <Column gap={null}>
+      <Touchable ref={ref} role="checkbox" aria-checked={value} onPress={() => selectValue(!value)}>
+        <Row gap="md">
+          <CheckMark isChecked={value} />
+          <Text variant="label">{label}</Text>
+        </Row>
+      </Touchable>
+      <FieldError message={fieldState.error?.message} />
+    </Column>
+  );
+}
+
+export function SwitchField({ control, name, icon, label, detail, onChange }) {
+  const { field, selectValue } = useSingleChoice({ control, name, onChange });
+  return (
+    <Summary
+      leading={<Tile icon={icon} tone={tones.neutral} />}
+      title={label}
+      detail={detail}
+      trailing={
+        <Switch
+          aria-label={label}
+          value={field.value}
+          onValueChange={selectValue}
+          trackColor={SWITCH_TRACK_COLORS}
+          thumbColor={colors.surface}
+          activeThumbColor={colors.surface}
+        />
+      }
+    />
+  );
+}
+
+function useSingleChoice({ control, name, onChange }) {
+  const { field, fieldState } = useController({ control, name });
+
+  function selectValue(value) {
+    if (value === field.value) return;
+    field.onChange(value);
+    onChange?.(value);
+  }
+
+  return { field, fieldState, selectValue };
+}
+
+export function SegmentedField({ control, name, onChange, ...props }) {
+  const { field, fieldState, selectValue } = useSingleChoice({ control, name, onChange });
+  return (
+    <Column gap="xs">
+      <SegmentedControl value={field.value} onChange={selectValue} {...props} />
+      <FieldError message={fieldState.error?.message} />
+    </Column>
+  );
+}
+
+/** One card per option ({ value, icon, label, detail, content? }); the chosen one shows `content`. */
+export function RadioCardsField({ control, name, options, onChange }) {
+  const { field, fieldState, selectValue } = useSingleChoice({ control, name, onChange });
+  return (
+    <>
+      {options.map(({ value, icon, label, detail, content }) => {
+        const isChecked = value === field.value;
+        return (
+          <Card key={value} isSelected={isChecked}>
+            <OptionRow
+              leading={<Tile icon={icon} tone={isChecked ? tones.accent : tones.neutral} />}
+              title={label}
+              detail={detail}
+              isChecked={isChecked}
+              onPress={() => selectValue(value)}
+            />
+            {isChecked && content}
+          </Card>
+        );
+      })}
+      <FieldError message={fieldState.error?.message} />
+    </>
+  );
+}
