@@ -1,0 +1,1 @@
+export const JOB_TYPES = ['restaurant', 'cafe', 'convenience_store', 'delivery', 'other'];

@@ -1,0 +1,14 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+export const Stack = createStackNavigator();
+
+export function useStackScreenOptions() {
+  const isMotionReduced = useReducedMotion();
+  return {
+    headerShown: false,
+    // Without a bounded card, lists in a browser render every row and do not scroll.
+    cardStyle: { flex: 1 },
+    ...(isMotionReduced && { animation: 'none' }),
+  };
+}
