@@ -1,26 +1,30 @@
 import fastifyCompress from '@fastify/compress';
 import Fastify from 'fastify';
 
+import { registerAdmin } from './admin/index.js';
 import { registerApi } from './api.js';
 import { registerChatSocket } from './features/chat/socket.js';
 import { registerMapPage } from './features/map/routes.js';
 import { sendError, sendNotFound } from './http/errors.js';
+import { RequestLogController } from './http/request-log.js';
 import { registerWebApp } from './http/web-app.js';
 
 const BODY_MAX_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 
-async function registerPages(app, { settings }) {
+async function registerPages(app, { services, db, settings, getNow }) {
   await app.register(fastifyCompress, { globalDecompression: false });
   app.get('/', { exposeHeadRoute: true }, (request, reply) => reply.redirect('/app/'));
   await app.register(registerWebApp, { prefix: '/app', settings });
   await app.register(registerMapPage, { settings });
+  await app.register(registerAdmin, { prefix: '/admin', services, db, settings, getNow });
 }
 
 /** Builds the HTTP and socket server without listening. */
 export async function buildApp({ services, db, settings, getNow, logger, realtime }) {
   const app = Fastify({
     loggerInstance: logger,
+    logController: new RequestLogController(),
     trustProxy: settings.trustProxy,
     bodyLimit: BODY_MAX_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

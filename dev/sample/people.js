@@ -22,7 +22,7 @@ const PERSON_ROWS = [
   ['sukarni', 'Sukarni', 'member', 'en'],
   ['bilguun', 'Bilguun', 'member', 'ko'],
   ['narin', 'Narin', 'member', 'en'],
-  ['bestdeal', 'Best Deal Rooms', 'member', 'en'],
+  ['bestdeal', 'Best Deal Rooms', 'member', 'ko'],
   ['doyun', '이도윤', 'employer', 'ko'],
   ['seoyeon', '박서연', 'employer', 'ko'],
   ['hyunwoo', '최현우', 'employer', 'ko'],

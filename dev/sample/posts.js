@@ -12,7 +12,7 @@ const DETAILS_BY_POST = {
   quietGoshiwon: { author: 'haruka', ageHours: 26, pictures: ['desk'] },
   konkukSublet: { author: 'xinyi', ageHours: 40, pictures: ['window', 'bedroom'] },
   depositChecklist: { author: 'premium', ageHours: 55 },
-  suspiciousOffer: { author: 'bestdeal', ageHours: 60 },
+  suspiciousOffer: { author: 'bestdeal', ageHours: 60, pictures: ['window'] },
   ansanRoom: { author: 'bao', ageHours: 80 },
   busanShareHouse: { author: 'maria', ageHours: 110, pictures: ['kitchen', 'sofa'] },
   semiBasement: { author: 'wei', ageHours: 150 },

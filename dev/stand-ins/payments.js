@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 export function createPayments({ faults }) {
   const resultByKey = new Map();
 
@@ -5,8 +7,8 @@ export function createPayments({ faults }) {
     async pay(amountKrw, { key }) {
       if (faults.has('failPayment')) throw new Error('Fault failPayment is enabled');
       if (!resultByKey.has(key)) {
-        const isDeclined = faults.has('declinePayment');
-        resultByKey.set(key, isDeclined ? { declined: true } : { paymentId: `stand-in-${key}` });
+        const paymentId = `stand-in-${hash('sha256', key).slice(0, 12)}`;
+        resultByKey.set(key, faults.has('declinePayment') ? { declined: true } : { paymentId });
       }
       return resultByKey.get(key);
     },
