@@ -1,5 +1,5 @@
 const MESSAGES = {
-  invalid_image: 'The buffer is not a decodable JPEG, PNG, WebP or AVIF image',
+  invalid_image: 'The buffer is not a decodable JPEG, PNG or WebP image',
   too_many_pixels: 'The image exceeds the pixel limit',
   queue_full: 'The card reader queue has reached maxQueueSize',
   timeout: 'The card reader worker did not reply within timeoutMs',

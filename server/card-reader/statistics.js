@@ -1,5 +1,10 @@
 export function clamp(value, minimum, maximum) {
-  return Math.min(maximum, Math.max(minimum, value));
+  if (value < minimum) return minimum;
+  return value > maximum ? maximum : value;
+}
+
+export function interpolate(start, end, fraction) {
+  return start + (end - start) * fraction;
 }
 
 export function getSum(values) {

@@ -1,19 +1,24 @@
+import { containsCardTitle } from './card-kind.js';
 import { getBirthDateFromCardNumber } from '../../../domain/identity.js';
 import { confirmReading } from '../ocr/consensus.js';
 import {
+  NAME_ALPHABET,
   NUMBER_ALPHABET,
   decodeCharacters,
+  decodeText,
   getLowestProbability,
   joinSymbols,
 } from '../ocr/decode-text.js';
-import { createLineStrip, getSpanBox } from '../ocr/line-strip.js';
+import { createLineStrip, getTextBox } from '../ocr/line-strip.js';
 import { recognizeText } from '../ocr/recognize-text.js';
 
 const NUMBER_PATTERN = /(\d{6})-(\d{7})|^(\d{6})(\d{7})$/;
-const SEARCH_SCALE = { scaleX: 0.7 };
+const FRAGMENT_PATTERN = /\d{4}-[5-8]\d{0,5}$|^\d{0,5}-[5-8]\d{6}/;
+const MIN_DIGIT_COUNT = 11;
+const SEARCH_SCALE = { letterWidth: 14 };
 const CONFIRMATION_SCALES = [
-  { scaleX: 1, scaleY: 1 },
-  { scaleX: 0.85, scaleY: 1.25 },
+  { letterWidth: 22, capHeight: 28 },
+  { letterWidth: 18, capHeight: 35 },
 ];
 
 function parseNumber(steps) {
@@ -39,9 +44,10 @@ function parseNumber(steps) {
 export async function readCardNumber({ models, photo }, box) {
   const strip = createLineStrip(photo, box);
   const readAtScale = async (scale) => parseNumber(await recognizeText(models, strip, scale));
-  const firstReading = await readAtScale(SEARCH_SCALE);
-  const { text, confidence, digitCount, span } =
-    firstReading.digitCount >= 11
+  const steps = await recognizeText(models, strip, SEARCH_SCALE);
+  const firstReading = parseNumber(steps);
+  const { text, confidence, span } =
+    firstReading.digitCount >= MIN_DIGIT_COUNT
       ? await confirmReading(firstReading, CONFIRMATION_SCALES, readAtScale)
       : firstReading;
   const birthDate = text && getBirthDateFromCardNumber(text);
@@ -49,7 +55,8 @@ export async function readCardNumber({ models, photo }, box) {
     text: birthDate ? text : null,
     birthDate,
     confidence,
-    digitCount,
-    box: getSpanBox(strip, span ?? strip.span),
+    isFragment: Boolean(birthDate) || FRAGMENT_PATTERN.test(decodeText(steps, NUMBER_ALPHABET)),
+    isTitle: containsCardTitle(decodeText(steps, NAME_ALPHABET)),
+    box: getTextBox(strip, span),
   };
 }

@@ -1,32 +1,69 @@
-import { TEXT_BOTTOM, TEXT_TOP, getColumnProfile } from '../ocr/line-strip.js';
-import { clamp, getMedian } from '../statistics.js';
+import { TEXT_BOTTOM, TEXT_TOP, getColumnProfile } from '../ocr/glyphs.js';
+import { clamp, getMedian, getSum } from '../statistics.js';
 
-function measureGaps(strip, characters) {
-  const profile = getColumnProfile(strip.ink, TEXT_TOP, TEXT_BOTTOM);
-  const gaps = characters.slice(1).map(() => 0);
-  let start = 0;
-  let width = 0;
-  profile.forEach((ink, x) => {
-    const blankShare = clamp((0.55 - ink) / 0.25, 0, 1);
-    width += blankShare;
+// The recognizer was trained mostly on Chinese and drops the spaces between Latin capitals. They
+// are restored by a logistic regression, fitted on 3,500 generated name lines. Gaps are measured in
+// average letter widths.
+const WEIGHTS = {
+  intercept: 7.1,
+  gap: 29.5,
+  medianGap: -19.7,
+  widestGap: -14.1,
+  modelLogOdds: 1.48,
+};
+const TYPICAL_LETTER_GAP = 0.15;
+const TYPICAL_WORD_GAP = 0.5;
+const RELATIVE_WIDTHS = { I: 0.45, J: 0.65, L: 0.85, M: 1.3, W: 1.4, '-': 0.5, "'": 0.35 };
+const PROBABILITY_EPSILON = 3e-4;
+// A column counts as partly blank between these ink levels, which makes gaps robust to blur.
+const BLANK_INK = 0.3;
+const SOLID_INK = 0.6;
+const MAX_POSITION_ERROR = 14;
+
+/** The model's positions are coarse; glyph centers are exact if each character has its own glyph. */
+function getCharacterPositions(characters, glyphs) {
+  const centers = glyphs.map(({ left, right }) => (left + right) / 2);
+  const isOneToOne =
+    centers.length === characters.length &&
+    characters.every(({ x }, index) => Math.abs(x - centers[index]) < MAX_POSITION_ERROR);
+  return isOneToOne ? centers : characters.map(({ x }) => x);
+}
+
+/** The widest run of blank columns between each two successive positions. */
+function measureGaps(ink, positions) {
+  const gaps = positions.slice(1).map(() => 0);
+  let runStart = 0;
+  let runWidth = 0;
+  getColumnProfile(ink, TEXT_TOP, TEXT_BOTTOM).forEach((columnInk, x) => {
+    const blankShare = clamp((SOLID_INK - columnInk) / (SOLID_INK - BLANK_INK), 0, 1);
+    runWidth += blankShare;
     if (blankShare > 0) return;
-    const index = characters.findLastIndex((character) => character.x <= (start + x) / 2);
-    if (index in gaps) gaps[index] = Math.max(gaps[index], width);
-    start = x + 1;
-    width = 0;
+    const index = positions.findLastIndex((position) => position < (runStart + x) / 2);
+    if (index in gaps) gaps[index] = Math.max(gaps[index], runWidth);
+    runStart = x + 1;
+    runWidth = 0;
   });
   return gaps;
 }
 
 /** The probability of a space after each character but the last. */
-export function getSpaceProbabilities(strip, characters) {
-  const gaps = measureGaps(strip, characters);
-  const pitch = getMedian(characters.slice(1).map(({ x }, index) => x - characters[index].x));
-  const usualGap = getMedian(gaps);
+export function getSpaceProbabilities({ ink, glyphs, span }, characters) {
+  const relativeWidth = getSum(characters.map(({ symbol }) => RELATIVE_WIDTHS[symbol] ?? 1));
+  const letterWidth = (span.right - span.left) / relativeWidth;
+  const gaps = measureGaps(ink, getCharacterPositions(characters, glyphs)).map(
+    (gap) => gap / letterWidth,
+  );
+  // The typical values stand in where a short name has too few gaps to compare.
+  const lineLogOdds =
+    WEIGHTS.intercept +
+    WEIGHTS.medianGap * getMedian([...gaps, TYPICAL_LETTER_GAP]) +
+    WEIGHTS.widestGap * Math.max(...gaps, TYPICAL_WORD_GAP);
+
   return gaps.map((gap, index) => {
     const { spaceProbability } = characters[index + 1];
-    const modelLogOdds = Math.log((spaceProbability + 3e-4) / (1.0003 - spaceProbability));
-    const logOdds = 3.03 + (22.5 * Math.max(0, gap - usualGap)) / pitch + 2.34 * modelLogOdds;
+    const modelOdds =
+      (spaceProbability + PROBABILITY_EPSILON) / (1 - spaceProbability + PROBABILITY_EPSILON);
+    const logOdds = lineLogOdds + WEIGHTS.gap * gap + WEIGHTS.modelLogOdds * Math.log(modelOdds);
     return 1 / (1 + Math.exp(-logOdds));
   });
 }

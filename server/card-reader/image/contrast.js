@@ -1,4 +1,8 @@
+import { getQuantile } from '../statistics.js';
 import { resizeRegion } from './sampling.js';
+
+const THRESHOLD_CELL_SIZE = 8;
+const MIN_THRESHOLD_CONTRAST = 20;
 
 /** The darkest and brightest value in each cell and its eight neighbors. */
 function getLocalExtremes({ pixels, width, height }, cellWidth, cellHeight) {
@@ -55,4 +59,35 @@ export function extractInk(raster, { cellWidth, cellHeight, minContrastRatio, mi
     pixels[index] = (backgrounds[index] - raster.pixels[index]) / contrasts[index];
   }
   return { pixels, width, height };
+}
+
+/** Bernsen's method: 1 where a pixel is below `thresholdPosition` (0 to 1) of its neighborhood's range. */
+export function binarizeRaster(raster, thresholdPosition) {
+  const { pixels, width, height } = raster;
+  const { minima, maxima, columnCount } = getLocalExtremes(
+    raster,
+    THRESHOLD_CELL_SIZE,
+    THRESHOLD_CELL_SIZE,
+  );
+  const contrasts = maxima.map((maximum, index) => maximum - minima[index]);
+  const noiseContrast = getQuantile(
+    contrasts.filter((_, index) => index % 11 === 0),
+    0.2,
+  );
+  const minContrast = Math.max(MIN_THRESHOLD_CONTRAST, 1.5 * noiseContrast);
+
+  const mask = new Uint8Array(width * height);
+  contrasts.forEach((contrast, cellIndex) => {
+    if (contrast < minContrast) return;
+    const threshold = minima[cellIndex] + thresholdPosition * contrast;
+    const left = (cellIndex % columnCount) * THRESHOLD_CELL_SIZE;
+    const top = Math.floor(cellIndex / columnCount) * THRESHOLD_CELL_SIZE;
+    const right = Math.min(width, left + THRESHOLD_CELL_SIZE);
+    const bottom = Math.min(height, top + THRESHOLD_CELL_SIZE);
+    for (let y = top; y < bottom; y++) {
+      for (let x = left; x < right; x++)
+        mask[y * width + x] = pixels[y * width + x] < threshold ? 1 : 0;
+    }
+  });
+  return mask;
 }

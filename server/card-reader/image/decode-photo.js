@@ -4,23 +4,24 @@ import { CardReaderError } from '../errors.js';
 import { createPyramid } from './sampling.js';
 
 const MAX_PIXEL_COUNT = 50_000_000;
+const MAX_SIDE_LENGTH = 4096;
 
 // The operation cache would keep a photo in memory after its scan.
 sharp.cache(false);
 sharp.concurrency(1);
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({
-  operation: ['Jpeg', 'Png', 'Webp', 'Heif'].map((format) => `VipsForeignLoad${format}Buffer`),
+  operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`),
 });
 
-/** Decodes a photo to an upright grayscale pyramid with no side longer than `maxSideLength`. */
-export async function decodePhoto(photoBuffer, maxSideLength) {
+/** Decodes a photo to an upright grayscale pyramid. */
+export async function decodePhoto(photoBuffer) {
   try {
     const { width, height } = await sharp(photoBuffer, { limitInputPixels: false }).metadata();
     if (width * height > MAX_PIXEL_COUNT) throw new CardReaderError('too_many_pixels');
 
     const { data, info } = await sharp(photoBuffer, { autoOrient: true, failOn: 'error' })
-      .resize(maxSideLength, maxSideLength, { fit: 'inside', withoutEnlargement: true })
+      .resize(MAX_SIDE_LENGTH, MAX_SIDE_LENGTH, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .toColourspace('srgb')
       .extractChannel('green')

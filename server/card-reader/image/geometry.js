@@ -52,6 +52,17 @@ export function containsPoint(box, point) {
   return Math.abs(x) <= box.width / 2 && Math.abs(y) <= box.height / 2;
 }
 
+/** Whether two detections cover the same line in the same reading direction. */
+export function isSameLine(first, second) {
+  const isSimilar = (size) => Math.abs(Math.log(first[size] / second[size])) < 0.35;
+  return (
+    containsPoint(first, second) &&
+    Math.cos(first.angle - second.angle) > 0 &&
+    isSimilar('width') &&
+    isSimilar('height')
+  );
+}
+
 export function getBounds({ width, height }) {
   return { x: width / 2, y: height / 2, width, height, angle: 0 };
 }

@@ -1,14 +1,16 @@
-import { clamp, getMedian, getQuantile } from '../statistics.js';
+import { clamp, getMedian, getQuantile, interpolate } from '../statistics.js';
 import { smoothRaster } from './sampling.js';
 
 const CELL_WIDTH = 14;
 const BACKGROUND_QUANTILE = 0.75;
 const NOISE_SAMPLE_DISTANCE = 4;
-const MAX_NOISE_RATIO = 0.06;
+const MAX_NOISE_RATIO = 0.045;
 const MAX_SMOOTHING_PASSES = 3;
-// Contrast is not amplified below this share of the line's median, or this multiple of its noise.
-const MIN_CONTRAST_RATIO = 0.3;
-const MIN_SIGNAL_TO_NOISE_RATIO = 6;
+// Contrast is not amplified below this share of the expected one, or this multiple of the noise.
+const MIN_CONTRAST_RATIO = 0.7;
+const MIN_SIGNAL_TO_NOISE_RATIO = 5;
+const MIN_GLARE_TRANSMISSION = 0.2;
+const WHITE = 256;
 
 /** The median brightness step along the blank rows above and below the text. */
 function measureNoise({ pixels, width }, textRegion) {
@@ -45,16 +47,27 @@ function measureLevels(raster, textRegion) {
   const contrasts = neighborhoods.map((neighbors) =>
     Math.max(1, ...neighbors.map(({ background, darkest }) => background - darkest)),
   );
-  const medianContrast = getMedian(
-    contrasts.slice(textRegion.left / CELL_WIDTH, Math.ceil(textRegion.right / CELL_WIDTH)),
+  const textCells = cells
+    .slice(textRegion.left / CELL_WIDTH, Math.ceil(textRegion.right / CELL_WIDTH))
+    .map(({ background, darkest }) => ({ background, contrast: Math.max(1, background - darkest) }))
+    .sort((first, second) => second.contrast - first.contrast);
+  return { backgrounds, contrasts, reference: textCells[Math.floor(textCells.length / 4)] };
+}
+
+/** Contrast falls in a shadow, where the background is darker, and in glare, where it is brighter. */
+function getExpectedContrast(reference, background) {
+  const shadowTransmission = background / Math.max(1, reference.background);
+  const glareTransmission = (WHITE - background) / (WHITE - reference.background);
+  return (
+    reference.contrast *
+    Math.min(shadowTransmission, Math.max(MIN_GLARE_TRANSMISSION, glareTransmission))
   );
-  return { backgrounds, contrasts, medianContrast };
 }
 
 function interpolateCells(values, x) {
   const position = clamp(x / CELL_WIDTH - 0.5, 0, values.length - 1.001);
   const index = Math.floor(position);
-  return values[index] + (values[index + 1] - values[index]) * (position - index);
+  return interpolate(values[index], values[index + 1], position - index);
 }
 
 /**
@@ -67,21 +80,21 @@ export function extractLineInk(lineRaster, textRegion) {
   let levels = measureLevels(raster, textRegion);
   let noise = measureNoise(raster, textRegion);
   for (let pass = 0; pass < MAX_SMOOTHING_PASSES; pass++) {
-    if (noise <= MAX_NOISE_RATIO * levels.medianContrast) break;
+    if (noise <= MAX_NOISE_RATIO * levels.reference.contrast) break;
     raster = smoothRaster(raster);
     levels = measureLevels(raster, textRegion);
     noise = measureNoise(raster, textRegion);
   }
 
   const { width, height } = raster;
-  const minContrast = Math.max(
-    MIN_CONTRAST_RATIO * levels.medianContrast,
-    MIN_SIGNAL_TO_NOISE_RATIO * noise,
-  );
   const pixels = new Float32Array(width * height);
   for (let x = 0; x < width; x++) {
     const background = interpolateCells(levels.backgrounds, x);
-    const contrast = Math.max(minContrast, interpolateCells(levels.contrasts, x));
+    const contrast = Math.max(
+      interpolateCells(levels.contrasts, x),
+      MIN_CONTRAST_RATIO * getExpectedContrast(levels.reference, background),
+      MIN_SIGNAL_TO_NOISE_RATIO * noise,
+    );
     for (let index = x; index < pixels.length; index += width) {
       pixels[index] = clamp((background - raster.pixels[index]) / contrast, 0, 1);
     }

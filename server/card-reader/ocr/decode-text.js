@@ -36,12 +36,17 @@ export const MIXED_ALPHABET = {
   '/': '/',
 };
 
+export function getSymbolProbability(step, alphabet, symbol) {
+  let probability = 0;
+  for (const modelClass of alphabet[symbol]) probability += step.getProbability(modelClass);
+  return probability;
+}
+
 function findBestSymbol(step, alphabet) {
   const blankProbability = step.getProbability('') + step.getProbability(' ');
   let best = { symbol: '', probability: Math.max(blankProbability, MIN_PROBABILITY) };
   for (const symbol in alphabet) {
-    let probability = 0;
-    for (const modelClass of alphabet[symbol]) probability += step.getProbability(modelClass);
+    const probability = getSymbolProbability(step, alphabet, symbol);
     if (probability > best.probability) best = { symbol, probability };
   }
   return best;

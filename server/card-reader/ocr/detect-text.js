@@ -1,50 +1,31 @@
+import { findComponents, getMoments } from '../image/components.js';
 import { extractInk } from '../image/contrast.js';
-import { sliceBox, toLocalPoint, toPhotoPoint } from '../image/geometry.js';
+import { sliceBox, toLocalPoint, toPhotoPoint, translateBox } from '../image/geometry.js';
 import { sampleBox } from '../image/sampling.js';
-import { getMean, getSum } from '../statistics.js';
 
 const INPUT_SIZE_MULTIPLE = 32;
+const REFERENCE_WIDTH = 144;
 const TEXT_THRESHOLD = 0.3;
 const MIN_COMPONENT_AREA = 8;
 // The detector marks a shrunken core of each line; this is PaddleOCR's ratio for restoring it.
 const UNCLIP_RATIO = 1.6;
-const CONTRAST_OPTIONS = { cellWidth: 12, cellHeight: 12, minContrastRatio: 0.3 };
+const CONTRAST_OPTIONS = { cellWidth: 24, cellHeight: 24, minContrastRatio: 0.55 };
 
-/** The 4-connected components of the text probability map, each as a list of pixel indexes. */
-function findComponents(probabilities, width) {
-  const isVisited = new Uint8Array(probabilities.length);
-  const components = [];
-  const visitPixel = (component, index) => {
-    if (isVisited[index] || !(probabilities[index] >= TEXT_THRESHOLD)) return;
-    isVisited[index] = 1;
-    component.push(index);
-  };
-  for (let start = 0; start < probabilities.length; start++) {
-    if (isVisited[start] || probabilities[start] < TEXT_THRESHOLD) continue;
-    const component = [];
-    visitPixel(component, start);
-    for (const index of component) {
-      if (index % width > 0) visitPixel(component, index - 1);
-      if (index % width < width - 1) visitPixel(component, index + 1);
-      visitPixel(component, index - width);
-      visitPixel(component, index + width);
-    }
-    if (component.length >= MIN_COMPONENT_AREA) components.push(component);
-  }
-  return components;
-}
+/** The box, in detector pixels, along the principal axis of a component of the text mask. */
+function fitBox(component, maskWidth) {
+  const { x, y, varianceX, varianceY, covariance } = getMoments(component, maskWidth);
+  const axis = { x, y, angle: Math.atan2(2 * covariance, varianceX - varianceY) / 2 };
+  const getPixelCenter = (index) => ({
+    x: (index % maskWidth) + 0.5,
+    y: Math.floor(index / maskWidth) + 0.5,
+  });
+  const offsets = Float32Array.from(
+    component,
+    (index) => toLocalPoint(axis, getPixelCenter(index)).x,
+  ).sort();
 
-/** The box along the principal axis of `points`, each of which is a square of side `pixelSize`. */
-function fitBox(points, pixelSize) {
-  const x = getMean(points.map((point) => point.x));
-  const y = getMean(points.map((point) => point.y));
-  const covariance = getSum(points.map((point) => (point.x - x) * (point.y - y)));
-  const varianceDifference = getSum(points.map((point) => (point.x - x) ** 2 - (point.y - y) ** 2));
-  const axis = { x, y, angle: Math.atan2(2 * covariance, varianceDifference) / 2 };
-
-  const offsets = new Float32Array(points.map((point) => toLocalPoint(axis, point).x)).sort();
-  const core = sliceBox(axis, offsets[0] - pixelSize / 2, offsets.at(-1) + pixelSize / 2);
-  const coreHeight = (points.length * pixelSize ** 2) / core.width;
+  const core = sliceBox(axis, offsets[0] - 0.5, offsets.at(-1) + 0.5);
+  const coreHeight = component.length / core.width;
   const margin = (UNCLIP_RATIO * core.width * coreHeight) / (core.width + coreHeight);
   return { ...core, width: core.width + margin, height: coreHeight + margin };
 }
@@ -58,13 +39,27 @@ export async function detectText({ models, photo }, region, scale) {
   const ink = extractInk(sampleBox(photo, inputBox, width, height), CONTRAST_OPTIONS);
   const { data: probabilities } = await models.runDetector(ink);
 
-  const getPixelCenter = (index) =>
-    toPhotoPoint(
-      inputBox,
-      ((index % width) + 0.5 - width / 2) / scale,
-      (Math.floor(index / width) + 0.5 - height / 2) / scale,
-    );
-  return findComponents(probabilities, width).map((component) =>
-    fitBox(component.map(getPixelCenter), 1 / scale),
+  const mask = new Uint8Array(
+    probabilities.map((probability) => (probability >= TEXT_THRESHOLD ? 1 : 0)),
   );
+
+  return findComponents(mask, width, MIN_COMPONENT_AREA)
+    .map((component) => fitBox(component, width))
+    .map((box) => ({
+      ...toPhotoPoint(inputBox, (box.x - width / 2) / scale, (box.y - height / 2) / scale),
+      width: box.width / scale,
+      height: box.height / scale,
+      angle: box.angle + region.angle,
+    }));
+}
+
+/** Detects on an upright crop. `region` is in widths of `referenceBox`, from its center. */
+export function detectTextNear(context, referenceBox, region) {
+  const unit = referenceBox.width;
+  const crop = {
+    ...translateBox(referenceBox, region.x * unit, region.y * unit),
+    width: region.width * unit,
+    height: region.height * unit,
+  };
+  return detectText(context, crop, REFERENCE_WIDTH / unit);
 }

@@ -1,79 +1,31 @@
 import { alignLine } from './align-line.js';
-import { sliceBox } from '../image/geometry.js';
+import {
+  CAP_HEIGHT,
+  MAX_WORD_GAP,
+  STRIP_HEIGHT,
+  TEXT_BOTTOM,
+  TEXT_TOP,
+  findGlyphs,
+} from './glyphs.js';
+import { sliceBox, toLocalPoint } from '../image/geometry.js';
 import { extractLineInk } from '../image/line-ink.js';
 import { sampleBox } from '../image/sampling.js';
 
 /**
- * One line of text, upright and at a fixed size. Spans and glyphs are in strip pixels.
+ * One line of text, upright and at a fixed size.
  *
- * @typedef {{ left: number, right: number }} Span
  * @typedef {object} LineStrip
  * @property {import('../image/geometry.js').Box} box The strip's text band in the photo.
  * @property {import('../image/sampling.js').Raster} ink
- * @property {Span[]} glyphs Runs of inked columns; letters that touch share one.
- * @property {Span} span The extent of the text.
+ * @property {import('./glyphs.js').Span[]} glyphs
+ * @property {import('./glyphs.js').Span} span The extent of the text.
  */
 
-export const CAP_HEIGHT = 28;
-export const STRIP_HEIGHT = 56;
-export const TEXT_TOP = (STRIP_HEIGHT - CAP_HEIGHT) / 2;
-export const TEXT_BOTTOM = TEXT_TOP + CAP_HEIGHT;
-export const INK_THRESHOLD = 0.5;
+const MARGIN = 2 * CAP_HEIGHT;
+const EXTENSION_WIDTH = 5 * CAP_HEIGHT;
+const MAX_EXTENSION_COUNT = 3;
 
-const MARGIN = 2.5 * CAP_HEIGHT;
-const MAX_WORD_GAP = 1.2 * CAP_HEIGHT;
-
-/** The strongest ink in each column between two rows. Averaging row pairs suppresses specks. */
-export function getColumnProfile({ pixels, width }, top, bottom) {
-  const profile = new Float32Array(width);
-  for (let y = top; y < bottom - 1; y++) {
-    for (let x = 0; x < width; x++) {
-      const value = (pixels[y * width + x] + pixels[(y + 1) * width + x]) / 2;
-      if (value > profile[x]) profile[x] = value;
-    }
-  }
-  return profile;
-}
-
-function findInkRuns(profile) {
-  const runs = [];
-  profile.forEach((value, x) => {
-    if (value < INK_THRESHOLD) return;
-    if (runs.at(-1)?.right === x) runs.at(-1).right = x + 1;
-    else runs.push({ left: x, right: x + 1 });
-  });
-  return runs;
-}
-
-/** The glyphs inside the detected box, and those beside it that the detector left out. */
-function findGlyphs(ink) {
-  const topProfile = getColumnProfile(ink, 0, 4);
-  const bottomProfile = getColumnProfile(ink, STRIP_HEIGHT - 4, STRIP_HEIGHT);
-  // The edge of the portrait or of the card crosses the whole strip, unlike a letter.
-  const isEdge = ({ left, right }) =>
-    [topProfile, bottomProfile].every((profile) =>
-      profile.subarray(left, right).some((value) => value > 0.7 * INK_THRESHOLD),
-    );
-  const isInside = ({ left, right }, inset) =>
-    right > MARGIN + inset && left < ink.width - MARGIN - inset;
-
-  const runs = findInkRuns(getColumnProfile(ink, TEXT_TOP, TEXT_BOTTOM));
-  let first = runs.findIndex((run) => isInside(run, CAP_HEIGHT / 2));
-  let last = runs.findLastIndex((run) => isInside(run, CAP_HEIGHT / 2));
-  if (first < 0) return [];
-  while (first > 0 && isInside(runs[first - 1], -CAP_HEIGHT / 4) && !isEdge(runs[first - 1])) {
-    first -= 1;
-  }
-  while (last + 1 < runs.length && !isEdge(runs[last + 1])) {
-    if (runs[last + 1].left - runs[last].right > MAX_WORD_GAP) break;
-    last += 1;
-  }
-  return runs.slice(first, last + 1);
-}
-
-/** @returns {LineStrip} */
-export function createLineStrip(photo, detectedBox) {
-  const textBox = alignLine(photo, detectedBox);
+function sampleStrip(photo, textBox) {
   const pixelSize = textBox.height / CAP_HEIGHT;
   const width = Math.ceil(textBox.width / pixelSize) + 2 * MARGIN;
   const box = { ...textBox, width: width * pixelSize };
@@ -84,14 +36,65 @@ export function createLineStrip(photo, detectedBox) {
     STRIP_HEIGHT,
   );
   const textRegion = { left: MARGIN, top: TEXT_TOP, right: width - MARGIN, bottom: TEXT_BOTTOM };
-  const ink = extractLineInk(raster, textRegion);
-  const glyphs = findGlyphs(ink);
-  const span = { left: glyphs[0]?.left ?? MARGIN, right: glyphs.at(-1)?.right ?? width - MARGIN };
-  return { box, ink, glyphs, span };
+  return { box, ink: extractLineInk(raster, textRegion) };
 }
 
-/** The box in the photo that a span of the strip covers. */
-export function getSpanBox({ box, ink }, { left, right }) {
-  const toLocalX = (stripX) => (stripX / ink.width - 0.5) * box.width;
-  return sliceBox(box, toLocalX(left), toLocalX(right));
+/** The strip column of a point of the photo. */
+export function toStripX({ box, ink }, point) {
+  return (toLocalPoint(box, point).x / box.width + 0.5) * ink.width;
+}
+
+/** The box in the photo that `span` covers; by default, the box of the text. */
+export function getTextBox(strip, span = strip.span) {
+  const toLocalX = (stripX) => (stripX / strip.ink.width - 0.5) * strip.box.width;
+  return sliceBox(strip.box, toLocalX(span.left), toLocalX(span.right));
+}
+
+/** Turns a box as high as the capitals into one like the detector's. */
+export function addLeading(textBox) {
+  return { ...textBox, height: 1.5 * textBox.height };
+}
+
+/**
+ * The detector sometimes marks only part of a line, so the strip grows until the text ends in it.
+ *
+ * @returns {LineStrip}
+ */
+export function createLineStrip(photo, detectedBox) {
+  let textBox = alignLine(photo, detectedBox);
+  const halfWidth = (CAP_HEIGHT * detectedBox.width) / textBox.height / 2;
+  for (let extensionCount = 0; ; extensionCount++) {
+    const strip = sampleStrip(photo, textBox);
+    const center = toStripX(strip, detectedBox);
+    const detectedSpan = {
+      left: Math.round(center - halfWidth),
+      right: Math.round(center + halfWidth),
+    };
+    const glyphs = findGlyphs(strip.ink, detectedSpan);
+    const { left } = glyphs[0] ?? detectedSpan;
+    const { right } = glyphs.at(-1) ?? detectedSpan;
+
+    const leftExtension = left < CAP_HEIGHT / 2 ? EXTENSION_WIDTH : 0;
+    const rightExtension = strip.ink.width - right < MAX_WORD_GAP ? 2 * EXTENSION_WIDTH : 0;
+    if (leftExtension + rightExtension === 0 || extensionCount === MAX_EXTENSION_COUNT) {
+      return { ...strip, glyphs, span: { left, right } };
+    }
+    const extendedSpan = { left: left - leftExtension, right: right + rightExtension };
+    textBox = alignLine(photo, addLeading(getTextBox(strip, extendedSpan)));
+  }
+}
+
+/** The same strip with its text limited to the glyphs, or parts of glyphs, between two columns. */
+export function cropStrip(strip, { left = strip.span.left, right = strip.span.right }) {
+  const glyphs = strip.glyphs
+    .map((glyph) => ({
+      left: Math.max(glyph.left, Math.round(left)),
+      right: Math.min(glyph.right, Math.round(right)),
+    }))
+    .filter((glyph) => glyph.left < glyph.right);
+  return {
+    ...strip,
+    glyphs,
+    span: { left: glyphs[0]?.left ?? left, right: glyphs.at(-1)?.right ?? left },
+  };
 }

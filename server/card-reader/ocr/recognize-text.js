@@ -1,13 +1,13 @@
 import { resizeRegion } from '../image/sampling.js';
 import { clamp } from '../statistics.js';
-import { CAP_HEIGHT, STRIP_HEIGHT } from './line-strip.js';
+import { CAP_HEIGHT, STRIP_HEIGHT, estimateLetterCount } from './glyphs.js';
 
 const INPUT_HEIGHT = 48;
 const TIME_STEP_WIDTH = 8;
 const MIN_STEP_COUNT = 4;
 const MAX_STEP_COUNT = 150;
 const PADDING = 0.4 * CAP_HEIGHT;
-const INK_FRINGE = 3;
+const INK_FRINGE = 2;
 
 function eraseOutsideSpan({ pixels: source, width, height }, span) {
   const left = Math.max(0, Math.round(span.left - INK_FRINGE));
@@ -20,22 +20,24 @@ function eraseOutsideSpan({ pixels: source, width, height }, span) {
 }
 
 /**
- * Runs the recognizer on a span of a line strip, magnified by `scaleX` and `scaleY`. Its time is
- * proportional to `scaleX`.
+ * Runs the recognizer on the text of a line strip, scaled so that an average letter measures
+ * `letterWidth` by `capHeight` pixels. Its time is proportional to `letterWidth`.
  *
  * @returns {Promise<{ x: number, getProbability: (symbol: string) => number }[]>} The CTC time
  *   steps, each with its position in the strip.
  */
-export async function recognizeText(models, strip, { span = strip.span, scaleX, scaleY = 1.1 }) {
+export async function recognizeText(models, strip, { letterWidth, capHeight = 31 }) {
+  const { span } = strip;
+  const regionHeight = (INPUT_HEIGHT * CAP_HEIGHT) / capHeight;
   const region = {
     left: span.left - PADDING,
     right: span.right + PADDING,
-    top: (STRIP_HEIGHT - INPUT_HEIGHT / scaleY) / 2,
-    bottom: (STRIP_HEIGHT + INPUT_HEIGHT / scaleY) / 2,
+    top: (STRIP_HEIGHT - regionHeight) / 2,
+    bottom: (STRIP_HEIGHT + regionHeight) / 2,
   };
   const regionWidth = region.right - region.left;
-  const idealStepCount = Math.round((regionWidth * scaleX) / TIME_STEP_WIDTH);
-  const stepCount = clamp(idealStepCount, MIN_STEP_COUNT, MAX_STEP_COUNT);
+  const inputWidth = (estimateLetterCount(strip.ink, span) + 1) * letterWidth;
+  const stepCount = clamp(Math.round(inputWidth / TIME_STEP_WIDTH), MIN_STEP_COUNT, MAX_STEP_COUNT);
   const ink = eraseOutsideSpan(strip.ink, span);
   const { data, dims } = await models.runRecognizer(
     resizeRegion(ink, region, stepCount * TIME_STEP_WIDTH, INPUT_HEIGHT),

@@ -1,0 +1,26 @@
+import { confirmReading } from '../ocr/consensus.js';
+import { NAME_ALPHABET, decodeCharacters, joinSymbols } from '../ocr/decode-text.js';
+import { getTextBox } from '../ocr/line-strip.js';
+import { recognizeText } from '../ocr/recognize-text.js';
+import { getMean } from '../statistics.js';
+import { matchCountry } from './country.js';
+
+const CONFIRMATION_SCALES = [{ letterWidth: 26, capHeight: 28 }];
+
+function parseCountry(steps) {
+  const characters = decodeCharacters(steps, NAME_ALPHABET);
+  const match = matchCountry(joinSymbols(characters));
+  if (!match) return { text: null, confidence: 0 };
+  // The list of spellings corrects a weak letter, so the mean counts and not the minimum.
+  const meanProbability = getMean(characters.map(({ probability }) => probability));
+  return { text: match.code, confidence: meanProbability * (1 - match.errorRate / 2) };
+}
+
+/** The country that a row spells, with its ISO code as `text`, or null. */
+export async function readCountry(models, { strip, steps }) {
+  const firstReading = parseCountry(steps);
+  if (!firstReading.text) return null;
+  const readAtScale = async (scale) => parseCountry(await recognizeText(models, strip, scale));
+  const reading = await confirmReading(firstReading, CONFIRMATION_SCALES, readAtScale);
+  return { ...reading, box: getTextBox(strip) };
+}

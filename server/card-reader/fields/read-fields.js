@@ -1,0 +1,63 @@
+import { hasCardTitle } from './card-kind.js';
+import { detectRows } from './detect-rows.js';
+import { diagnoseUnreadCard, findHiddenText } from './hints.js';
+import { readName } from './name.js';
+import { readRows } from './read-rows.js';
+import { isLeftAligned, scanRowStarts } from './scan-rows.js';
+import { getTextBox } from '../ocr/line-strip.js';
+
+export const MIN_CONFIDENCE = 0.8;
+
+function getNameBoxes({ nameRows }) {
+  return nameRows.map(({ strip }) => getTextBox(strip));
+}
+
+/** Yields the column as found by the fast scan, if it is left-aligned, then by the detector. */
+async function* readColumns(context, numberBox) {
+  const column = await readRows(context, numberBox, scanRowStarts(context.photo, numberBox));
+  if (column && isLeftAligned(numberBox, [...getNameBoxes(column), column.country.box]))
+    yield column;
+  const detectedColumn = await readRows(context, numberBox, await detectRows(context, numberBox));
+  if (detectedColumn) yield detectedColumn;
+}
+
+/**
+ * Reads the rows under `number`. Returns null if they are not on a residence card.
+ *
+ * @returns {Promise<{ fields?: object, confidence: number, hint: string | null } | null>}
+ */
+export async function readFields(context, number) {
+  const { models, photo } = context;
+  let bestConfidence = 0;
+  let isCard = false;
+
+  for await (const column of readColumns(context, number.box)) {
+    const { nameRows, country, hasVisaCode } = column;
+    isCard ||= hasVisaCode || (await hasCardTitle(context, number.box));
+    if (!isCard) continue;
+
+    const hint = findHiddenText(photo, {
+      numberBox: number.box,
+      nameBoxes: getNameBoxes(column),
+      countryBox: country.box,
+    });
+    if (hint) return { confidence: 0, hint };
+
+    const name = await readName(models, nameRows);
+    const confidence = Math.min(1, number.confidence, country.confidence, name.confidence);
+    if (confidence >= MIN_CONFIDENCE) {
+      const fields = {
+        fullName: name.text,
+        idNumber: number.text,
+        nationality: country.text,
+        birthDate: number.birthDate,
+      };
+      return { fields, confidence, hint: null };
+    }
+    bestConfidence = Math.max(bestConfidence, confidence);
+  }
+  isCard ||= await hasCardTitle(context, number.box);
+  return isCard
+    ? { confidence: bestConfidence, hint: diagnoseUnreadCard(photo, number.box) }
+    : null;
+}
