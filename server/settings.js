@@ -9,17 +9,16 @@ function getMailAddress(mailbox) {
   return addressparser(mailbox)[0]?.address ?? '';
 }
 
-/** Fastify takes a boolean, a hop count or a comma-separated list of proxy addresses. */
+/** Fastify takes a boolean or a comma-separated list of proxy addresses. */
 const trustProxySchema = z.union(
   [
     z.stringbool({ truthy: ['true'], falsy: ['false'] }),
-    z.string().regex(/^\d+$/).transform(Number),
     z
       .string()
       .transform((list) => list.split(',').map((address) => address.trim()))
       .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))),
   ],
-  'must be true, false, a hop count or a list of IP addresses',
+  'must be true, false or a list of IP addresses and ranges',
 );
 
 const environmentSchema = z.object({

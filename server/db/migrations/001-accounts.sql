@@ -14,6 +14,7 @@ create table users (
   suspended_at timestamptz(3),
   created_at timestamptz(3) not null default now()
 );
+create index on users (suspended_at, id) where suspended_at is not null;
 
 create table sign_in_codes (
   id bigint primary key generated always as identity,

@@ -18,6 +18,7 @@ create table payments (
   check (state in ('paid', 'refunded') or next_attempt_at is not null)
 );
 create index on payments (next_attempt_at) where next_attempt_at is not null;
+create index on payments (created_at, id) where next_attempt_at is not null;
 
 create table carriers (
   id text primary key,
@@ -93,6 +94,8 @@ create unique index sim_applications_one_unfinished on sim_applications (user_id
 create index on sim_applications (user_id, created_at, id);
 create index on sim_applications (created_at, id);
 create index on sim_applications (state, created_at, id);
+create index on sim_applications (created_at, id) where state in ('ready', 'shipped');
+create index on sim_applications (created_at, id) where state in ('rejected', 'cancelled');
 create index on sim_applications (arrival_date, arrival_time) where fulfilment = 'airport';
 create index on sim_applications using gin (name_search_key gin_trgm_ops);
 

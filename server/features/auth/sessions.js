@@ -16,9 +16,9 @@ function hashToken(token) {
 }
 
 /** App sessions are renewed by use. Admin sessions end a fixed time after sign-in. */
-export function createSessions({ db, realtime, getNow }) {
+export function createSessions({ db, pool, realtime, getNow }) {
   const findSessions = compileQuery(
-    db,
+    pool,
     db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
@@ -26,6 +26,7 @@ export function createSessions({ db, realtime, getNow }) {
       .where('tokenHash', '=', createPlaceholder('tokenHash'))
       .where('audience', '=', createPlaceholder('audience'))
       .where('users.suspendedAt', 'is', null),
+    'find_session',
   );
 
   function getExpiry(audience) {

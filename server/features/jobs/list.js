@@ -14,7 +14,7 @@ const CONDITION_BY_FILTER = {
 };
 
 /** The public job list, which is the busiest read: each shape of its query is compiled once. */
-export function createJobList({ db, translations, getNow }) {
+export function createJobList({ db, pool, translations, getNow }) {
   const queriesByShape = new Map();
 
   // The page's ids come from an index alone, so the table is read for at most one page of rows.
@@ -40,7 +40,7 @@ export function createJobList({ db, translations, getNow }) {
     const hasCursor = Boolean(values.cursorId);
     const shape = `${filterNames}:${hasCursor}`;
     if (!queriesByShape.has(shape)) {
-      queriesByShape.set(shape, compileQuery(db, buildQuery(filterNames, hasCursor)));
+      queriesByShape.set(shape, compileQuery(pool, buildQuery(filterNames, hasCursor)));
     }
     return queriesByShape.get(shape)(values);
   }

@@ -14,6 +14,11 @@ const NOTICE_BY_STATE = {
   cancelled: 'sim_cancelled',
 };
 
+/** Airport signs write terminal 2 as T2 in every language. */
+function formatPlace({ name, terminal }) {
+  return terminal ? `${name} (${terminal.replace(/^\d/, 'T$&')})` : name;
+}
+
 /** What operators do to SIM applications. Each `form` is unparsed input. */
 export function createSimOperations({ keys, auditLog, notices, simPurchases, getNow }) {
   async function grantPremium(trx, userId) {
@@ -28,11 +33,12 @@ export function createSimOperations({ keys, auditLog, notices, simPurchases, get
   async function notifyApplicant(trx, { userId, pickupPointId, pickupCode }, state, details) {
     const pickupPoint = await trx
       .selectFrom('pickupPoints')
-      .select('name')
+      .select(['name', 'terminal'])
       .where('id', '=', pickupPointId)
       .executeTakeFirst();
     const { reason, courier, trackingNo } = details;
-    const variables = { place: pickupPoint?.name, pickupCode, reason, courier, trackingNo };
+    const place = pickupPoint && formatPlace(pickupPoint);
+    const variables = { place, pickupCode, reason, courier, trackingNo };
     await notices.send(trx, userId, NOTICE_BY_STATE[state], variables);
   }
 

@@ -30,7 +30,7 @@ function serializeKey({ recordId, revision, lang }) {
  * Makes each translation once. Within a process, readers share one promise. Between processes,
  * a row with a lease marks the work as taken, and the others poll it without holding a connection.
  */
-export function createTranslationCache({ db, providers, timings, logger }) {
+export function createTranslationCache({ db, pool, providers, timings, logger }) {
   const runningRequests = createSingleFlight();
   const backgroundRequests = createSingleFlight();
   const limitRecords = pLimit(MAX_PARALLEL_RECORDS);
@@ -40,13 +40,14 @@ export function createTranslationCache({ db, providers, timings, logger }) {
   const matchKey = (key) => (expression) => expression.and(key);
 
   const findStored = compileQuery(
-    db,
+    pool,
     db
       .selectFrom('translations')
       .select(['recordId', 'revision', 'fields'])
       .where('recordId', '=', sql`any(${createPlaceholder('recordIds')})`)
       .where('lang', '=', createPlaceholder('lang'))
       .where('fields', 'is not', null),
+    'find_translations',
   );
 
   async function acquireLease(key) {
