@@ -51,6 +51,11 @@ export default defineConfig([
     ignores: ['test/app/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off' },
   },
+  // Playwright reads a fixture's dependencies from its destructured first parameter.
+  {
+    files: ['test/e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
   {
     files: APP_FILES,

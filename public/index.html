@@ -17,6 +17,10 @@
       #root {
         display: flex;
       }
+      /* A webcam preview is mirrored by default, which reverses the text on a card. */
+      video {
+        transform: none !important;
+      }
       :lang(ko) {
         word-break: keep-all;
       }

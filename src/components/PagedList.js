@@ -1,36 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
-import { Button } from './Button.js';
 import { EmptyState } from './EmptyState.js';
 import { Column } from './Layout.js';
-import { ErrorNote } from './Note.js';
+import { NextPageButton, useEndReachedHandler } from './NextPage.js';
 import { QueryPlaceholder, RefreshErrorNote } from './QueryState.js';
-import { colors, radii, spacing, tones } from '../styles/index.js';
-
-export function loadNextPage(query) {
-  if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
-}
-
-export function NextPageButton({ query }) {
-  const { t } = useTranslation();
-  if (!query.hasNextPage) return null;
-  return (
-    <Column style={styles.row}>
-      {query.isFetchNextPageError && <ErrorNote error={query.error} />}
-      <Button
-        isCompact
-        requiresNetwork
-        tone={tones.neutral}
-        label={t('common.loadMore')}
-        isLoading={query.isFetchingNextPage}
-        onPress={() => query.fetchNextPage()}
-      />
-    </Column>
-  );
-}
+import { colors, radii, spacing } from '../styles/index.js';
 
 /**
  * Shows a paged query with its loading, empty, error and offline states. `header` spans the full
@@ -39,6 +15,7 @@ export function NextPageButton({ query }) {
 export function PagedList({ query, header, intro, empty, renderItem }) {
   const listRef = useRef(null);
   const [isPulling, setIsPulling] = useState(false);
+  const handleEndReached = useEndReachedHandler(query);
   useScrollToTop(listRef);
 
   async function refreshList() {
@@ -69,7 +46,7 @@ export function PagedList({ query, header, intro, empty, renderItem }) {
         </View>
       }
       ListFooterComponent={<NextPageButton query={query} />}
-      onEndReached={() => loadNextPage(query)}
+      onEndReached={handleEndReached}
       keyboardShouldPersistTaps="handled"
       refreshControl={
         <RefreshControl

@@ -56,7 +56,7 @@ export function PickerSheet({ options, value, onChange, searchLabel, children, .
         detail={option.detail}
         leading={option.leading}
         isChecked={isChecked}
-        isMultiple={isMultiple}
+        role={isMultiple ? 'checkbox' : 'radio'}
         onPress={() => selectOption(option)}
         style={[styles.option, isChecked && styles.checkedOption]}
       />

@@ -17,15 +17,21 @@ export function CheckMark({ isChecked }) {
   );
 }
 
-export function OptionRow({ isChecked, isMultiple, onPress, style, ...summaryProps }) {
-  const Mark = isMultiple ? CheckMark : RadioMark;
+function SwitchMark({ isChecked }) {
   return (
-    <Touchable
-      role={isMultiple ? 'checkbox' : 'radio'}
-      aria-checked={isChecked}
-      onPress={onPress}
-      style={style}
-    >
+    <View style={[styles.track, isChecked && styles.checkedTrack]}>
+      <View style={styles.thumb} />
+    </View>
+  );
+}
+
+const MARK_BY_ROLE = { radio: RadioMark, checkbox: CheckMark, switch: SwitchMark };
+
+/** The whole row is the control, so that its label is part of the touch target. */
+export function OptionRow({ role = 'radio', isChecked, onPress, style, ...summaryProps }) {
+  const Mark = MARK_BY_ROLE[role];
+  return (
+    <Touchable role={role} aria-checked={isChecked} onPress={onPress} style={style}>
       <Summary {...summaryProps} trailing={<Mark isChecked={isChecked} />} />
     </Touchable>
   );
@@ -43,6 +49,9 @@ const styles = StyleSheet.create({
   },
   radio: { borderRadius: radii.round },
   checkedRadio: { borderWidth: 7, borderColor: colors.primary },
+  track: { width: 51, padding: 2, borderRadius: radii.round, backgroundColor: colors.edge },
+  checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  thumb: { width: 27, height: 27, borderRadius: radii.round, backgroundColor: colors.surface },
   box: { borderRadius: 7 },
   checkedBox: { borderColor: colors.primary, backgroundColor: colors.primary },
 });

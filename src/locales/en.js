@@ -125,7 +125,7 @@ export default {
     signInMessage: 'We will e-mail you a code. No password needed.',
     email: 'E-mail',
     sendCode: 'Send my code',
-    agreement: 'By continuing you agree to the Terms of Use and the Privacy Notice.',
+    agreement: 'By continuing you agree to the\nTerms of Use and the Privacy Notice.',
     codeTitle: 'Enter your code',
     codeSentTo: 'We sent a 6-digit code to',
     code: '6-digit code',

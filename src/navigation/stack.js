@@ -1,5 +1,9 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
+import { enableScreens } from 'react-native-screens';
+
+// The default on phones. In a browser it takes inactive tabs out of the keyboard's tab order.
+enableScreens();
 
 export const Stack = createStackNavigator();
 

@@ -20,7 +20,6 @@ export const colors = {
   onDarkMuted: '#C5D0E3',
   onDarkFill: 'rgba(255, 255, 255, 0.12)',
   onDarkEdge: 'rgba(255, 255, 255, 0.35)',
-  scrim: 'rgba(0, 18, 51, 0.5)',
   success: '#15753A',
   mint: '#4ADE9B',
   warning: '#92400E',

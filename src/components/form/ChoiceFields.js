@@ -1,10 +1,8 @@
 import { useController } from 'react-hook-form';
-import { Switch } from 'react-native';
 
 import { FieldError } from './FieldFrame.js';
-import { colors, tones } from '../../styles/index.js';
+import { tones } from '../../styles/index.js';
 import { Card } from '../Card.js';
-import { Summary } from '../Facts.js';
 import { Tile } from '../Icon.js';
 import { Column, Row } from '../Layout.js';
 import { SegmentedControl } from '../SegmentedControl.js';
@@ -12,7 +10,17 @@ import { CheckMark, OptionRow } from '../Selection.js';
 import { Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
 
-const SWITCH_TRACK_COLORS = { true: colors.primary, false: colors.edge };
+function useSingleChoice({ control, name, onChange }) {
+  const { field, fieldState } = useController({ control, name });
+
+  function selectValue(value) {
+    if (value === field.value) return;
+    field.onChange(value);
+    onChange?.(value);
+  }
+
+  return { field, fieldState, selectValue };
+}
 
 export function CheckboxField({ control, name, label, onChange }) {
   const { field, fieldState, selectValue } = useSingleChoice({ control, name, onChange });
@@ -33,34 +41,15 @@ export function CheckboxField({ control, name, label, onChange }) {
 export function SwitchField({ control, name, icon, label, detail, onChange }) {
   const { field, selectValue } = useSingleChoice({ control, name, onChange });
   return (
-    <Summary
+    <OptionRow
+      role="switch"
       leading={<Tile icon={icon} tone={tones.neutral} />}
       title={label}
       detail={detail}
-      trailing={
-        <Switch
-          aria-label={label}
-          value={field.value}
-          onValueChange={selectValue}
-          trackColor={SWITCH_TRACK_COLORS}
-          thumbColor={colors.surface}
-          activeThumbColor={colors.surface}
-        />
-      }
+      isChecked={field.value}
+      onPress={() => selectValue(!field.value)}
     />
   );
-}
-
-function useSingleChoice({ control, name, onChange }) {
-  const { field, fieldState } = useController({ control, name });
-
-  function selectValue(value) {
-    if (value === field.value) return;
-    field.onChange(value);
-    onChange?.(value);
-  }
-
-  return { field, fieldState, selectValue };
 }
 
 export function SegmentedField({ control, name, onChange, ...props }) {

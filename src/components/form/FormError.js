@@ -9,7 +9,10 @@ export function FormError({ control }) {
   const { t } = useTranslation();
   const { root, ...fieldErrors } = useFormState({ control }).errors;
   if (!root && Object.keys(fieldErrors).length === 0) return null;
-  return <WarningNote tone={tones.danger}>{root?.message ?? t('errors.checkFields')}</WarningNote>;
+  const serverError = root ?? Object.values(fieldErrors).find(({ type }) => type === 'server');
+  return (
+    <WarningNote tone={tones.danger}>{serverError?.message ?? t('errors.checkFields')}</WarningNote>
+  );
 }
 
 /** Shows only an error that belongs to no field, such as a failed request. */

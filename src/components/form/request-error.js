@@ -5,6 +5,6 @@ export function showRequestError(form, error, t) {
   const fieldErrors = Object.entries(error.fields ?? {}).filter(
     ([name]) => form.getValues(name) !== undefined,
   );
-  for (const [name, message] of fieldErrors) form.setError(name, { message });
+  for (const [name, message] of fieldErrors) form.setError(name, { type: 'server', message });
   if (fieldErrors.length === 0) form.setError('root', { message: getErrorMessage(error, t) });
 }

@@ -53,7 +53,7 @@ export default {
       },
       {
         title: 'Who else receives data',
-        body: 'The carrier receives your SIM application to open your line. Our payment provider receives the amount and your account number. Our eSIM provider receives the package. Our translation provider receives the text to translate, including chat messages, without your account details. Our mail provider delivers your e-mails. If the app crashes, Sentry may receive the error, the device type and your account number.',
+        body: 'The carrier receives your SIM application to open your line. Our payment provider receives the amount and your Dochak user ID. Our eSIM provider receives the package. Our translation provider receives the text to translate, including chat messages, without your account details. Our mail provider delivers your e-mails. If the app crashes, Sentry may receive the error, the device type and your Dochak user ID.',
       },
       {
         title: 'Your device',

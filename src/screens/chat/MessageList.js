@@ -6,7 +6,7 @@ import { GiftedChat } from 'react-native-gifted-chat';
 import { MessageBubble } from './MessageBubble.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Column, Row } from '../../components/Layout.js';
-import { loadNextPage, NextPageButton } from '../../components/PagedList.js';
+import { NextPageButton, useEndReachedHandler } from '../../components/NextPage.js';
 import { QueryPlaceholder } from '../../components/QueryState.js';
 import { Tag } from '../../components/Tag.js';
 import { useAccount } from '../../contexts/auth.js';
@@ -39,6 +39,7 @@ export function MessageList({ chat }) {
   const userId = useAccount().user.id;
   const listRef = useRef(null);
   const query = useMessages(chat.id);
+  const handleEndReached = useEndReachedHandler(query);
   const storedMessages = query.data ?? [];
   const queuedMessages = useUnsentMessages(chat.id);
   const lastQueuedClientId = queuedMessages.at(-1)?.clientId;
@@ -93,7 +94,7 @@ export function MessageList({ chat }) {
       )}
       listProps={{
         tabIndex: 0,
-        onEndReached: () => loadNextPage(query),
+        onEndReached: handleEndReached,
         ListFooterComponent: <NextPageButton query={query} />,
       }}
     />

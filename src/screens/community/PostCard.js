@@ -33,7 +33,8 @@ export function PostCard({ post }) {
         </Column>
         {photoUrl && <Photo isThumbnail url={photoUrl} style={styles.thumbnail} />}
       </Row>
-      <Row>
+      <Row align="flex-end">
+        {' '}
         <Row grow wrap justify="space-between">
           <MutedText variant="caption">
             {joinDetails(post.authorName, formatAge(post.createdAt))}
@@ -41,7 +42,12 @@ export function PostCard({ post }) {
           {post.hidden && <Tag tone={tones.warning} label={t('moderation.underReview')} />}
           <TranslationTag translation={translation} />
         </Row>
-        <Row gap="xs" role="img" aria-label={t('comments.count', { count: post.commentCount })}>
+        <Row
+          gap="xs"
+          style={styles.commentCount}
+          role="img"
+          aria-label={t('comments.count', { count: post.commentCount })}
+        >
           <Icon name="chatbubble-outline" size={15} />
           <MutedText>{post.commentCount}</MutedText>
         </Row>
@@ -50,4 +56,7 @@ export function PostCard({ post }) {
   );
 }
 
-const styles = StyleSheet.create({ thumbnail: { width: 84, height: 84 } });
+const styles = StyleSheet.create({
+  thumbnail: { width: 84, height: 84 },
+  commentCount: { minHeight: 24 },
+});

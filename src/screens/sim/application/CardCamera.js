@@ -32,13 +32,13 @@ function CardGuide() {
   const { t } = useTranslation();
   return (
     <View style={StyleSheet.absoluteFill}>
-      <BlurView tint="dark" style={[styles.shade, styles.topShade]}>
+      <BlurView tint="dark" intensity={100} style={[styles.shade, styles.topShade]}>
         <Heading level={1} variant="heading" color={colors.onDark} align="center">
           {t('sim.scan.cameraTitle')}
         </Heading>
       </BlurView>
       <View style={styles.outline} />
-      <BlurView tint="dark" style={styles.shade}>
+      <BlurView tint="dark" intensity={100} style={styles.shade}>
         <Text color={colors.onDark} align="center">
           {t('sim.scan.cameraTips')}
         </Text>
@@ -104,7 +104,7 @@ export function CardCamera({ onCapture }) {
 
 const styles = StyleSheet.create({
   camera: { flex: 1 },
-  shade: { flex: 1, padding: spacing.xl, backgroundColor: colors.scrim },
+  shade: { flex: 1, padding: spacing.xl },
   topShade: { justifyContent: 'flex-end' },
   outline: {
     alignSelf: 'center',
