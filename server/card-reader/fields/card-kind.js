@@ -32,7 +32,7 @@ export function containsCardTitle(letters) {
 /** Reads only the end of the line: the Hangul before a visa code makes the model drop letters. */
 export async function endsWithVisaCode(models, strip) {
   const ending = cropStrip(strip, { left: strip.span.right - VISA_CODE_WIDTH });
-  const steps = await recognizeText(models, ending, { letterWidth: 18, capHeight: 28 });
+  const steps = await recognizeText(models, ending);
   return containsVisaCode(decodeText(steps, MIXED_ALPHABET));
 }
 
@@ -48,7 +48,7 @@ export async function hasCardTitle(context, numberBox) {
       (first, second) => second.box.width / second.box.height - first.box.width / first.box.height,
     );
   for (const { box } of candidates.slice(0, MAX_TITLE_CANDIDATE_COUNT)) {
-    const steps = await recognizeText(models, createLineStrip(photo, box), { letterWidth: 17 });
+    const steps = await recognizeText(models, createLineStrip(photo, box));
     if (containsCardTitle(decodeText(steps, NAME_ALPHABET))) return true;
   }
   return false;

@@ -14,12 +14,8 @@ import { recognizeText } from '../ocr/recognize-text.js';
 
 const NUMBER_PATTERN = /(\d{6})-(\d{7})|^(\d{6})(\d{7})$/;
 const FRAGMENT_PATTERN = /\d{4}-[5-8]\d{0,5}$|^\d{0,5}-[5-8]\d{6}/;
-const MIN_DIGIT_COUNT = 11;
-const SEARCH_SCALE = { letterWidth: 14 };
-const CONFIRMATION_SCALES = [
-  { letterWidth: 22, capHeight: 28 },
-  { letterWidth: 18, capHeight: 35 },
-];
+const MIN_DIGIT_COUNT = 10;
+const NUMBER_LENGTH = '000000-0000000'.length;
 
 function parseNumber(steps) {
   const characters = decodeCharacters(steps, NUMBER_ALPHABET);
@@ -42,13 +38,12 @@ function parseNumber(steps) {
  * `digitCount` then tells a fragment of a number from other text.
  */
 export async function readCardNumber({ models, photo }, box) {
-  const strip = createLineStrip(photo, box);
-  const readAtScale = async (scale) => parseNumber(await recognizeText(models, strip, scale));
-  const steps = await recognizeText(models, strip, SEARCH_SCALE);
+  const strip = { ...createLineStrip(photo, box), minLetterCount: NUMBER_LENGTH };
+  const steps = await recognizeText(models, strip);
   const firstReading = parseNumber(steps);
   const { text, confidence, span } =
     firstReading.digitCount >= MIN_DIGIT_COUNT
-      ? await confirmReading(firstReading, CONFIRMATION_SCALES, readAtScale)
+      ? await confirmReading(models, strip, firstReading, parseNumber)
       : firstReading;
   const birthDate = text && getBirthDateFromCardNumber(text);
   return {

@@ -1,11 +1,5 @@
-import { scanRowStarts } from './scan-rows.js';
-import {
-  containsPoint,
-  getParallelLines,
-  getRelativePosition,
-  sliceBox,
-  toLocalPoint,
-} from '../image/geometry.js';
+import { isOnRow, scanRowStarts, sortRows } from './scan-rows.js';
+import { getParallelLines, sliceBox, toLocalPoint } from '../image/geometry.js';
 import { detectTextNear } from '../ocr/detect-text.js';
 
 // In widths of the number, from its center.
@@ -49,13 +43,11 @@ function groupValueRows(numberBox, boxes) {
 /** The rows under the number, from top to bottom, for layouts and photos that defeat the scan. */
 export async function detectRows(context, numberBox) {
   const rowStarts = scanRowStarts(context.photo, numberBox);
-  const isOnRow = (row, start) => containsPoint({ ...row, width: Infinity }, start);
   // The detector sometimes merges two close lines, and misses very short ones.
   const detectedRows = groupValueRows(
     numberBox,
     await detectTextNear(context, numberBox, SEARCH_REGION),
   ).filter((row) => rowStarts.filter((start) => isOnRow(row, start)).length <= 1);
   const missedRows = rowStarts.filter((start) => !detectedRows.some((row) => isOnRow(row, start)));
-  const getY = (box) => getRelativePosition(numberBox, box).y;
-  return [...detectedRows, ...missedRows].sort((first, second) => getY(first) - getY(second));
+  return sortRows(numberBox, [...detectedRows, ...missedRows]);
 }

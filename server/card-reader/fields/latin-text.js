@@ -3,6 +3,7 @@ import {
   NAME_ALPHABET,
   decodeCharacters,
   getSymbolProbability,
+  joinSymbols,
 } from '../ocr/decode-text.js';
 import {
   CAP_HEIGHT,
@@ -15,7 +16,9 @@ import { cropStrip } from '../ocr/line-strip.js';
 import { findMaximum } from '../statistics.js';
 
 // The recognizer has no Hangul classes: it reads Hangul as blanks or as improbable characters.
-
+// It also confuses the cases of the letters that look alike in both, and I with l.
+const CAPITAL_PATTERN = /[A-Zclosuvwxz]/g;
+const LOWERCASE_PATTERN = /[abdefghmnrt]/g;
 const MIN_CAPITAL_PROBABILITY = 0.5;
 const MIN_CAPITAL_SHARE = 0.45;
 const MIN_LABEL_GAP = 0.35 * CAP_HEIGHT;
@@ -24,22 +27,27 @@ const MIN_BRACKET_PROBABILITY = 0.25;
 
 /** Whether the time `steps` within `span` read as upper-case Latin. */
 export function isUppercaseLatin({ ink, span }, steps) {
-  const capitals = decodeCharacters(steps, MIXED_ALPHABET).filter(
-    ({ symbol, probability, x }) =>
-      /[A-Z]/.test(symbol) &&
-      probability > MIN_CAPITAL_PROBABILITY &&
-      x > span.left - MIN_LABEL_GAP / 2 &&
-      x < span.right + MIN_LABEL_GAP / 2,
+  const text = joinSymbols(
+    decodeCharacters(steps, MIXED_ALPHABET).filter(
+      ({ probability, x }) =>
+        probability > MIN_CAPITAL_PROBABILITY &&
+        x > span.left - MIN_LABEL_GAP / 2 &&
+        x < span.right + MIN_LABEL_GAP / 2,
+    ),
   );
-  return capitals.length > MIN_CAPITAL_SHARE * estimateLetterCount(ink, span);
+  const countMatches = (pattern) => text.match(pattern)?.length ?? 0;
+  const capitalCount = countMatches(CAPITAL_PATTERN) - countMatches(LOWERCASE_PATTERN);
+  return capitalCount > MIN_CAPITAL_SHARE * estimateLetterCount(ink, span);
 }
 
-/** Crops off the non-Latin words that end before `columnX`, where the values start. */
+/** Crops off the leading non-Latin words that end before `columnX`, where the values start. */
 export function removeLabel(strip, steps, columnX) {
-  const lastLabelWord = groupGlyphs(strip.glyphs, MIN_LABEL_GAP).findLast(
-    (span) => span.right < columnX && !isUppercaseLatin({ ...strip, span }, steps),
+  const firstValueWord = groupGlyphs(strip.glyphs, MIN_LABEL_GAP).find(
+    (span) => span.right > columnX || isUppercaseLatin({ ...strip, span }, steps),
   );
-  return lastLabelWord ? cropStrip(strip, { left: lastLabelWord.right }) : strip;
+  return firstValueWord?.left > strip.span.left
+    ? cropStrip(strip, { left: firstValueWord.left })
+    : strip;
 }
 
 /** A bracket is narrow and, unlike an I, reaches below the baseline. */

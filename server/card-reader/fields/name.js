@@ -1,48 +1,23 @@
+import { hasSurplusStem, hasUnreadGlyph, restoreDroppedStems } from './dropped-letters.js';
 import { removeBracketedText } from './latin-text.js';
 import { getSpaceProbabilities } from './word-spaces.js';
 import { confirmReading } from '../ocr/consensus.js';
 import { NAME_ALPHABET, decodeCharacters, getLowestProbability } from '../ocr/decode-text.js';
-import { TEXT_BOTTOM, TEXT_TOP, getInkedRowShare } from '../ocr/glyphs.js';
 import { recognizeText } from '../ocr/recognize-text.js';
 
-export const NAME_SCALE = { letterWidth: 20 };
-
 const NAME_LINE_PATTERN = /^-?[A-Z]+([ '-][A-Z]+)*-?$/;
-const CONFIRMATION_SCALES = [
-  { letterWidth: 29, capHeight: 29 },
-  { letterWidth: 24, capHeight: 36 },
-];
-const MAX_GLYPH_DISTANCE = 9;
 const UNREAD_GLYPH_CONFIDENCE = 0.55;
+const SURPLUS_STEM_CONFIDENCE = 0.68;
 const TOUCHING_LETTERS_CONFIDENCE = 0.85;
 
-/** Whether a full-height glyph has no character of its own: the model tends to drop an I. */
-function hasUnreadGlyph({ ink, glyphs }, characters) {
-  const positions = characters.flatMap(({ symbol, x }) =>
-    // In a serif font these letters fall apart at their hairlines.
-    'HMNUWDO'.includes(symbol) ? [x - 3, x + 3] : [x],
-  );
-  const letterGlyphs = glyphs.filter(
-    (glyph) => getInkedRowShare(ink, glyph, TEXT_TOP, TEXT_BOTTOM) > 0.8,
-  );
-  for (const { left, right } of letterGlyphs) {
-    const index = positions.findIndex(
-      (x) => x > left - MAX_GLYPH_DISTANCE && x < right + MAX_GLYPH_DISTANCE,
-    );
-    if (index < 0) return glyphs.length !== characters.length;
-    positions.splice(0, index + 1);
-  }
-  return false;
-}
-
-/** The model's probabilities say nothing about letters that it dropped; the glyphs do. */
 function getGlyphConfidence(strip, characters) {
   if (hasUnreadGlyph(strip, characters)) return UNREAD_GLYPH_CONFIDENCE;
+  if (hasSurplusStem(strip, characters)) return SURPLUS_STEM_CONFIDENCE;
   return strip.glyphs.length < 0.8 * characters.length ? TOUCHING_LETTERS_CONFIDENCE : 1;
 }
 
 function parseNameLine(strip, steps) {
-  const characters = decodeCharacters(steps, NAME_ALPHABET);
+  const characters = restoreDroppedStems(strip, decodeCharacters(steps, NAME_ALPHABET));
   if (characters.length === 0) return { text: '', confidence: 0 };
 
   let text = characters[0].symbol;
@@ -56,20 +31,19 @@ function parseNameLine(strip, steps) {
     text += symbol;
   });
   if (!NAME_LINE_PATTERN.test(text)) return { text, confidence: 0 };
-  return { text, confidence: confidence * getGlyphConfidence(strip, characters) };
+  return { text, confidence: Math.min(confidence, getGlyphConfidence(strip, characters)) };
 }
 
-/** Reads the Latin part of a row whose `steps` were recognized at `NAME_SCALE`. */
+/** Reads the Latin part of a recognized row. */
 async function readNameLine(models, { strip, steps }) {
   const latinStrip = removeBracketedText(strip, steps);
   if (latinStrip.span.right < strip.span.right) {
     // Hangul in the input corrupts the Latin letters beside it, so those are read again alone.
-    const latinSteps = await recognizeText(models, latinStrip, NAME_SCALE);
+    const latinSteps = await recognizeText(models, latinStrip);
     return readNameLine(models, { strip: latinStrip, steps: latinSteps });
   }
-  const readAtScale = async (scale) =>
-    parseNameLine(strip, await recognizeText(models, strip, scale));
-  return confirmReading(parseNameLine(strip, steps), CONFIRMATION_SCALES, readAtScale);
+  const parseSteps = (lineSteps) => parseNameLine(strip, lineSteps);
+  return confirmReading(models, strip, parseSteps(steps), parseSteps);
 }
 
 /** A line break stands for a space, except beside a hyphen. */

@@ -1,11 +1,8 @@
 import { confirmReading } from '../ocr/consensus.js';
 import { NAME_ALPHABET, decodeCharacters, joinSymbols } from '../ocr/decode-text.js';
 import { getTextBox } from '../ocr/line-strip.js';
-import { recognizeText } from '../ocr/recognize-text.js';
 import { getMean } from '../statistics.js';
 import { matchCountry } from './country.js';
-
-const CONFIRMATION_SCALES = [{ letterWidth: 26, capHeight: 28 }];
 
 function parseCountry(steps) {
   const characters = decodeCharacters(steps, NAME_ALPHABET);
@@ -20,7 +17,6 @@ function parseCountry(steps) {
 export async function readCountry(models, { strip, steps }) {
   const firstReading = parseCountry(steps);
   if (!firstReading.text) return null;
-  const readAtScale = async (scale) => parseCountry(await recognizeText(models, strip, scale));
-  const reading = await confirmReading(firstReading, CONFIRMATION_SCALES, readAtScale);
+  const reading = await confirmReading(models, strip, firstReading, parseCountry);
   return { ...reading, box: getTextBox(strip) };
 }

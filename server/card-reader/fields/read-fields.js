@@ -3,21 +3,30 @@ import { detectRows } from './detect-rows.js';
 import { diagnoseUnreadCard, findHiddenText } from './hints.js';
 import { readName } from './name.js';
 import { readRows } from './read-rows.js';
-import { isLeftAligned, scanRowStarts } from './scan-rows.js';
+import { findMissedNameRow, isLeftAligned, scanRowStarts, sortRows } from './scan-rows.js';
 import { getTextBox } from '../ocr/line-strip.js';
 
-export const MIN_CONFIDENCE = 0.8;
+export const MIN_CONFIDENCE = 0.75;
 
 function getNameBoxes({ nameRows }) {
   return nameRows.map(({ strip }) => getTextBox(strip));
 }
 
+async function readColumn(context, numberBox, rowBoxes) {
+  const column = await readRows(context, numberBox, rowBoxes);
+  const missedRow =
+    column && findMissedNameRow(context.photo, getNameBoxes(column).at(-1), rowBoxes);
+  return missedRow
+    ? readRows(context, numberBox, sortRows(numberBox, [...rowBoxes, missedRow]))
+    : column;
+}
+
 /** Yields the column as found by the fast scan, if it is left-aligned, then by the detector. */
 async function* readColumns(context, numberBox) {
-  const column = await readRows(context, numberBox, scanRowStarts(context.photo, numberBox));
+  const column = await readColumn(context, numberBox, scanRowStarts(context.photo, numberBox));
   if (column && isLeftAligned(numberBox, [...getNameBoxes(column), column.country.box]))
     yield column;
-  const detectedColumn = await readRows(context, numberBox, await detectRows(context, numberBox));
+  const detectedColumn = await readColumn(context, numberBox, await detectRows(context, numberBox));
   if (detectedColumn) yield detectedColumn;
 }
 

@@ -1,6 +1,5 @@
 import { containsVisaCode, endsWithVisaCode } from './card-kind.js';
 import { isUppercaseLatin, removeBracketedText, removeLabel } from './latin-text.js';
-import { NAME_SCALE } from './name.js';
 import { readCountry } from './nationality.js';
 import { toPhotoPoint } from '../image/geometry.js';
 import { MIXED_ALPHABET, NAME_ALPHABET, decodeText } from '../ocr/decode-text.js';
@@ -22,7 +21,7 @@ async function isSmallLabel(models, strip, numberBox) {
   if (strip.box.height > MAX_LABEL_HEIGHT * numberBox.height || right - left < 2 * PROBE_WIDTH)
     return false;
   const probe = cropStrip(strip, { right: left + PROBE_WIDTH });
-  return !isUppercaseLatin(probe, await recognizeText(models, probe, { letterWidth: 16 }));
+  return !isUppercaseLatin(probe, await recognizeText(models, probe));
 }
 
 /** Recognizes a row without its label, or returns null if it is only a label. */
@@ -31,7 +30,7 @@ async function recognizeValue({ models, photo }, strip, numberBox) {
   const mayStartWithLabel = strip.span.left < columnX - CAP_HEIGHT;
   if (!mayStartWithLabel && (await isSmallLabel(models, strip, numberBox))) return null;
 
-  const steps = await recognizeText(models, strip, NAME_SCALE);
+  const steps = await recognizeText(models, strip);
   const labelLimitX = Math.min(
     columnX + CAP_HEIGHT / 2,
     removeBracketedText(strip, steps).span.right,
@@ -44,7 +43,7 @@ async function recognizeValue({ models, photo }, strip, numberBox) {
   const refittedStrip = createLineStrip(photo, addLeading(valueBox));
   const valueX = toStripX(refittedStrip, toPhotoPoint(valueBox, -valueBox.width / 2, 0));
   const croppedStrip = cropStrip(refittedStrip, { left: valueX - CAP_HEIGHT / 5 });
-  return { strip: croppedStrip, steps: await recognizeText(models, croppedStrip, NAME_SCALE) };
+  return { strip: croppedStrip, steps: await recognizeText(models, croppedStrip) };
 }
 
 function isLatinValue({ strip, steps }) {

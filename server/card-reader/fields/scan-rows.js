@@ -1,4 +1,4 @@
-import { toLocalPoint, toPhotoPoint, translateBox } from '../image/geometry.js';
+import { containsPoint, toLocalPoint, toPhotoPoint, translateBox } from '../image/geometry.js';
 import { sampleBox, smoothRaster } from '../image/sampling.js';
 import { findInkRuns } from '../ocr/glyphs.js';
 import { addLeading } from '../ocr/line-strip.js';
@@ -11,6 +11,7 @@ const COLUMN_WIDTH = 3;
 const COLUMN_HEIGHT = 16;
 const MIN_ROW_HEIGHT = 0.5;
 const MAX_ROW_HEIGHT = 1.7;
+const MAX_LINE_SPACING = 2.3;
 const MAX_MISALIGNMENT = 0.4;
 const MAX_COLUMN_DRIFT = 0.15;
 const MIN_CONTRAST_RATIO = 0.2;
@@ -79,4 +80,21 @@ export function isLeftAligned(numberBox, textBoxes) {
     Math.abs(drift) < MAX_COLUMN_DRIFT &&
     starts.every(({ x, y }) => Math.abs(x - drift * y) < MAX_MISALIGNMENT * numberBox.height)
   );
+}
+
+export function isOnRow(rowBox, point) {
+  return containsPoint({ ...rowBox, width: Infinity }, point);
+}
+
+export function sortRows(numberBox, rowBoxes) {
+  const getY = (box) => toLocalPoint(numberBox, toPhotoPoint(box, -box.width / 2, 0)).y;
+  return rowBoxes.toSorted((first, second) => getY(first) - getY(second));
+}
+
+/** Scans again under the name's own left edge for a line directly below it that `rowBoxes` lack. */
+export function findMissedNameRow(photo, lastNameBox, rowBoxes) {
+  const [rowStart] = scanRowStarts(photo, lastNameBox);
+  const isAdjacent =
+    rowStart && toLocalPoint(lastNameBox, rowStart).y < MAX_LINE_SPACING * lastNameBox.height;
+  return isAdjacent && !rowBoxes.some((box) => isOnRow(box, rowStart)) ? rowStart : null;
 }

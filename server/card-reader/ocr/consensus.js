@@ -1,4 +1,5 @@
 import { findMaximum, getSum } from '../statistics.js';
+import { CONFIRMATION_VIEWS, recognizeText } from './recognize-text.js';
 
 const CONCLUSIVE_CONFIDENCE = 0.93;
 
@@ -19,12 +20,12 @@ export function combineReadings(readings) {
   return { ...winner, confidence: (jointConfidence * getSupport(agreeing)) / getSupport(readings) };
 }
 
-/** Calls `readAtScale` with one scale after another until the combined reading is conclusive. */
-export async function confirmReading(firstReading, scales, readAtScale) {
+/** Reads `strip` again in other views, with `parseSteps`, until the combined reading is conclusive. */
+export async function confirmReading(models, strip, firstReading, parseSteps) {
   const readings = [firstReading];
-  for (const scale of scales) {
+  for (const view of CONFIRMATION_VIEWS) {
     if (combineReadings(readings).confidence >= CONCLUSIVE_CONFIDENCE) break;
-    readings.push(await readAtScale(scale));
+    readings.push(parseSteps(await recognizeText(models, strip, view)));
   }
   return combineReadings(readings);
 }

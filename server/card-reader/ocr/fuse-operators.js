@@ -3,7 +3,7 @@ import onnxProto from 'onnx-proto';
 // PP-OCRv4 was exported with eight scalar operators after most convolutions, a pattern that ONNX
 // Runtime does not fuse. These equivalent rewrites save about a third of the inference time.
 
-const { ModelProto, TensorProto, AttributeProto } = onnxProto.onnx;
+const { TensorProto, AttributeProto } = onnxProto.onnx;
 
 function readFloats(tensor) {
   // The copy is 4-byte aligned; the slice of the model file may not be.
@@ -121,14 +121,12 @@ function removeUnusedConstants(graph) {
   );
 }
 
-/** Takes and returns a serialized ONNX model. */
-export function fuseOperators(modelBytes) {
-  const model = ModelProto.decode(modelBytes);
-  const editor = createGraphEditor(model.graph);
-  for (const convolution of model.graph.node.filter(({ opType }) => opType === 'Conv')) {
+/** Rewrites a decoded ONNX graph in place. */
+export function fuseOperators(graph) {
+  const editor = createGraphEditor(graph);
+  for (const convolution of graph.node.filter(({ opType }) => opType === 'Conv')) {
     foldAffineIntoWeights(editor, convolution);
     rewriteHardSwish(editor, convolution);
   }
-  removeUnusedConstants(model.graph);
-  return ModelProto.encode(model).finish();
+  removeUnusedConstants(graph);
 }

@@ -8,7 +8,7 @@ export const CAP_HEIGHT = 28;
 export const STRIP_HEIGHT = 56;
 export const TEXT_TOP = (STRIP_HEIGHT - CAP_HEIGHT) / 2;
 export const TEXT_BOTTOM = TEXT_TOP + CAP_HEIGHT;
-export const MAX_WORD_GAP = 1.3 * CAP_HEIGHT;
+export const MAX_WORD_GAP = 1.7 * CAP_HEIGHT;
 
 const INK_THRESHOLD = 0.5;
 const FAINT_INK_THRESHOLD = 0.35;
@@ -28,10 +28,10 @@ export function getColumnProfile({ pixels, width }, top, bottom) {
 }
 
 /** @returns {Span[]} The runs of inked entries in `profile`. */
-export function findInkRuns(profile) {
+export function findInkRuns(profile, threshold = INK_THRESHOLD) {
   const runs = [];
   profile.forEach((value, x) => {
-    if (value < INK_THRESHOLD) return;
+    if (value < threshold) return;
     if (runs.at(-1)?.right === x) runs.at(-1).right = x + 1;
     else runs.push({ left: x, right: x + 1 });
   });

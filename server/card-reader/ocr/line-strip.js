@@ -19,9 +19,10 @@ import { sampleBox } from '../image/sampling.js';
  * @property {import('../image/sampling.js').Raster} ink
  * @property {import('./glyphs.js').Span[]} glyphs
  * @property {import('./glyphs.js').Span} span The extent of the text.
+ * @property {number} [minLetterCount] Known lower bound on the length of the text.
  */
 
-const MARGIN = 2 * CAP_HEIGHT;
+const MARGIN = 2.5 * CAP_HEIGHT;
 const EXTENSION_WIDTH = 5 * CAP_HEIGHT;
 const MAX_EXTENSION_COUNT = 3;
 

@@ -1,12 +1,23 @@
-import { resizeRegion } from '../image/sampling.js';
+import { resizeRegion, smoothRaster } from '../image/sampling.js';
 import { clamp } from '../statistics.js';
 import { CAP_HEIGHT, STRIP_HEIGHT, estimateLetterCount } from './glyphs.js';
 
-const INPUT_HEIGHT = 48;
+/**
+ * How a line is presented to the model, in input pixels. The time is proportional to `letterWidth`
+ * times `inputHeight`.
+ */
+export const FAST_VIEW = { letterWidth: 20, inputHeight: 32, capHeight: 21 };
+export const CONFIRMATION_VIEWS = [
+  { letterWidth: 24, inputHeight: 48, capHeight: 31 },
+  { letterWidth: 30, inputHeight: 32, capHeight: 23, isSharpened: true },
+];
+
 const TIME_STEP_WIDTH = 8;
 const MIN_STEP_COUNT = 4;
 const MAX_STEP_COUNT = 150;
 const PADDING = 0.4 * CAP_HEIGHT;
+const SHARPENING_PASS_COUNT = 6;
+const SHARPENING_AMOUNT = 3;
 const INK_FRINGE = 2;
 
 function eraseOutsideSpan({ pixels: source, width, height }, span) {
@@ -19,16 +30,27 @@ function eraseOutsideSpan({ pixels: source, width, height }, span) {
   return { pixels, width, height };
 }
 
+/** An unsharp mask, which reopens the gaps between blurred letters. */
+function sharpenInk(ink) {
+  const fine = smoothRaster(ink);
+  let coarse = fine;
+  for (let pass = 0; pass < SHARPENING_PASS_COUNT; pass++) coarse = smoothRaster(coarse);
+  const pixels = fine.pixels.map((value, index) =>
+    clamp(value + SHARPENING_AMOUNT * (value - coarse.pixels[index]), 0, 1.3),
+  );
+  return { ...ink, pixels };
+}
+
 /**
- * Runs the recognizer on the text of a line strip, scaled so that an average letter measures
- * `letterWidth` by `capHeight` pixels. Its time is proportional to `letterWidth`.
+ * Runs the recognizer on the text of a line strip.
  *
  * @returns {Promise<{ x: number, getProbability: (symbol: string) => number }[]>} The CTC time
  *   steps, each with its position in the strip.
  */
-export async function recognizeText(models, strip, { letterWidth, capHeight = 31 }) {
-  const { span } = strip;
-  const regionHeight = (INPUT_HEIGHT * CAP_HEIGHT) / capHeight;
+export async function recognizeText(models, strip, view = FAST_VIEW) {
+  const { letterWidth, inputHeight, capHeight, isSharpened } = view;
+  const { span, minLetterCount = 0 } = strip;
+  const regionHeight = (inputHeight * CAP_HEIGHT) / capHeight;
   const region = {
     left: span.left - PADDING,
     right: span.right + PADDING,
@@ -36,11 +58,12 @@ export async function recognizeText(models, strip, { letterWidth, capHeight = 31
     bottom: (STRIP_HEIGHT + regionHeight) / 2,
   };
   const regionWidth = region.right - region.left;
-  const inputWidth = (estimateLetterCount(strip.ink, span) + 1) * letterWidth;
+  const inputWidth =
+    Math.max(minLetterCount, estimateLetterCount(strip.ink, span) + 1) * letterWidth;
   const stepCount = clamp(Math.round(inputWidth / TIME_STEP_WIDTH), MIN_STEP_COUNT, MAX_STEP_COUNT);
-  const ink = eraseOutsideSpan(strip.ink, span);
+  const ink = eraseOutsideSpan(isSharpened ? sharpenInk(strip.ink) : strip.ink, span);
   const { data, dims } = await models.runRecognizer(
-    resizeRegion(ink, region, stepCount * TIME_STEP_WIDTH, INPUT_HEIGHT),
+    resizeRegion(ink, region, stepCount * TIME_STEP_WIDTH, inputHeight),
   );
   const classCount = dims[2];
   return Array.from({ length: stepCount }, (_, stepIndex) => ({

@@ -1,0 +1,119 @@
+import {
+  CAP_HEIGHT,
+  TEXT_BOTTOM,
+  TEXT_TOP,
+  findInkRuns,
+  getColumnProfile,
+  getInkedRowShare,
+} from '../ocr/glyphs.js';
+import { getSum } from '../statistics.js';
+
+// The recognizer drops narrow letters, above all a repeated I, and its probabilities do not show it.
+// These checks compare its characters with the ink.
+
+const HAIRLINE_INK = 0.27;
+const MAX_STEM_WIDTH = 0.36 * CAP_HEIGHT;
+const MAX_SERIF_WIDTH = 0.6 * CAP_HEIGHT;
+const MAX_ASYMMETRY = 0.09 * CAP_HEIGHT;
+const RESTORED_CHARACTER = { symbol: 'I', probability: 0.9, spaceProbability: 0.03 };
+// How far from its glyph the model may position a character, in strip pixels.
+const POSITION_TOLERANCE = 5;
+const UNREAD_DISTANCE = 12;
+// In a serif font, a stem of these letters can separate from the rest and look like an I.
+const MULTI_STEM_LETTERS = 'HMNU';
+
+/** Like the strip's glyphs, but with the strokes that a hairline connects kept together. */
+function findWholeGlyphs({ ink, span }) {
+  return findInkRuns(getColumnProfile(ink, TEXT_TOP, TEXT_BOTTOM), HAIRLINE_INK).filter(
+    (glyph) =>
+      glyph.left + glyph.right > 2 * span.left &&
+      glyph.left + glyph.right < 2 * span.right &&
+      getInkedRowShare(ink, glyph, TEXT_TOP, TEXT_BOTTOM) > 0.8,
+  );
+}
+
+/** The total ink in a row of `glyph` and its center of mass. */
+function measureRow({ pixels, width }, { left, right }, y) {
+  const values = [...pixels.subarray(y * width + left, y * width + right)];
+  const mass = getSum(values);
+  return { mass, center: getSum(values.map((value, x) => value * x)) / mass };
+}
+
+/** One straight stem, the same at its top as at its bottom. */
+function isShapedLikeI(ink, glyph) {
+  const rows = [TEXT_TOP + 3, TEXT_TOP + 9, TEXT_TOP + 14, TEXT_BOTTOM - 10, TEXT_BOTTOM - 4].map(
+    (y) => measureRow(ink, glyph, y),
+  );
+  const centers = [...rows.map(({ center }) => center), (glyph.right - glyph.left - 1) / 2];
+  return (
+    glyph.right - glyph.left <= MAX_SERIF_WIDTH &&
+    rows.slice(1, -1).every(({ mass }) => mass > 1.5 && mass <= MAX_STEM_WIDTH) &&
+    Math.abs(rows[0].mass - rows.at(-1).mass) <= MAX_ASYMMETRY &&
+    Math.max(...centers) - Math.min(...centers) <= MAX_ASYMMETRY &&
+    getInkedRowShare(ink, glyph, TEXT_BOTTOM + 2, TEXT_BOTTOM + 4) === 0
+  );
+}
+
+/** The runs of successive I-shaped glyphs. */
+function findStemGroups(strip) {
+  const groups = [[]];
+  for (const glyph of findWholeGlyphs(strip)) {
+    if (isShapedLikeI(strip.ink, glyph)) groups.at(-1).push(glyph);
+    else groups.push([]);
+  }
+  return groups.filter((group) => group.length > 0);
+}
+
+function getDistance({ x }, { left, right }) {
+  return Math.max(left - x, x - right, 0);
+}
+
+function restoreStemGroup(characters, stems) {
+  const span = { left: stems[0].left, right: stems.at(-1).right };
+  const isNear = (character) =>
+    getDistance(character, span) <=
+    (character.symbol === 'I' ? UNREAD_DISTANCE : POSITION_TOLERANCE);
+  const nearCharacters = characters.filter(isNear);
+  const mayBeFragment =
+    nearCharacters.length < stems.length &&
+    characters.some(
+      (character) =>
+        MULTI_STEM_LETTERS.includes(character.symbol) &&
+        getDistance(character, span) <= 0.6 * CAP_HEIGHT,
+    );
+  if (
+    mayBeFragment ||
+    nearCharacters.length > stems.length ||
+    nearCharacters.some(({ symbol }) => symbol !== 'I')
+  ) {
+    return characters;
+  }
+
+  const restored = stems.map(({ left, right }, index) => {
+    const original =
+      nearCharacters.length === stems.length ? nearCharacters[index] : RESTORED_CHARACTER;
+    const probability = Math.max(original.probability, RESTORED_CHARACTER.probability);
+    return { ...original, probability, x: (left + right) / 2 };
+  });
+  return [...characters.filter((character) => !isNear(character)), ...restored].sort(
+    (first, second) => first.x - second.x,
+  );
+}
+
+/** Gives every glyph that is plainly an I its own character. */
+export function restoreDroppedStems(strip, characters) {
+  return findStemGroups(strip).reduce(restoreStemGroup, characters);
+}
+
+/** Whether a glyph as high as a letter has no character near it. */
+export function hasUnreadGlyph(strip, characters) {
+  return findWholeGlyphs(strip).some((glyph) =>
+    characters.every((character) => getDistance(character, glyph) > UNREAD_DISTANCE),
+  );
+}
+
+/** Whether more glyphs are shaped like an I than there are narrow letters. */
+export function hasSurplusStem(strip, characters) {
+  const narrowLetters = characters.filter(({ symbol }) => 'IJ'.includes(symbol));
+  return findStemGroups(strip).flat().length > narrowLetters.length;
+}
