@@ -2,8 +2,8 @@ import fastifyCookie from '@fastify/cookie';
 import fastifyCsrfProtection from '@fastify/csrf-protection';
 import fastifyFormbody from '@fastify/formbody';
 
-import { addSecurityHeaders } from '../http/security-headers.js';
 import { registerAssets } from './assets.js';
+import { addSecurityHeaders } from '../http/security-headers.js';
 import { registerCatalogueRoutes } from './catalogue/routes.js';
 import { registerPurchaseRoutes } from './purchases/routes.js';
 import { addRendering } from './rendering.js';

@@ -1,7 +1,7 @@
-import { getWageYear, hasMinimumWageForYear } from '../../domain/minimum-wage.js';
 import { CATALOGUES } from './catalogue/definitions.js';
 import { selectUnsettledPayments } from './purchases/queries.js';
 import { selectFirstOpenReports } from './reports/queries.js';
+import { getWageYear, hasMinimumWageForYear } from '../../domain/minimum-wage.js';
 
 /** Counting stops past this, so that a page costs the same however long a queue grows. */
 const MAX_COUNT = 99;

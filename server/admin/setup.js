@@ -1,5 +1,5 @@
-import { getWageYear, hasMinimumWageForYear } from '../../domain/minimum-wage.js';
 import { CATALOGUES } from './catalogue/definitions.js';
+import { getWageYear, hasMinimumWageForYear } from '../../domain/minimum-wage.js';
 
 async function hasOfferedRecord(db, { table, fields }) {
   const record = await db

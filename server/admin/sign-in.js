@@ -1,8 +1,8 @@
 import { codeRequestSchema, codeVerificationSchema } from '../../domain/account.js';
 import { parseInput } from '../errors.js';
-import { ADMIN_SESSION_TTL_MS } from '../features/auth/sessions.js';
 import { createFormHandler } from './forms.js';
 import { buildUrl } from './urls.js';
+import { ADMIN_SESSION_TTL_MS } from '../features/auth/sessions.js';
 
 export const SESSION_COOKIE = 'admin_session';
 

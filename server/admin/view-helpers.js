@@ -1,9 +1,9 @@
 import { icons as ionicons } from '@iconify-json/ion';
 
-import { formatPhone } from '../../domain/phone.js';
-import { UNLIMITED } from '../../domain/plans.js';
 import { ADMIN_LANGUAGES, getTranslator } from './locales/index.js';
 import { buildUrl } from './urls.js';
+import { formatPhone } from '../../domain/phone.js';
+import { UNLIMITED } from '../../domain/plans.js';
 
 const LOCALE_BY_LANGUAGE = { ko: 'ko-KR', en: 'en-GB' };
 

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { createBrowser, signInOperator } from './browser.js';
 import { CATALOGUES } from '../../server/admin/catalogue/definitions.js';
 import { ADMIN_MESSAGES } from '../../server/admin/locales/index.js';
 import { setUpServer } from '../server/fixture.js';
@@ -15,7 +16,6 @@ import {
   createReport,
   createSimApplication,
 } from '../support/records.js';
-import { createBrowser, signInOperator } from './browser.js';
 
 const MARKUP = `"'></textarea><marquee>{{x}} $t(pages.sim)`;
 const PAGE_PATHS = Object.keys(ADMIN_MESSAGES.en.pages).map((name) => `/admin/${name}`);

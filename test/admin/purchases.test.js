@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { signInOperator } from './browser.js';
 import { setUpServer } from '../server/fixture.js';
 import { createMember } from '../support/accounts.js';
 import { buyEsim, createEsimOrder, createSimApplication } from '../support/records.js';
-import { signInOperator } from './browser.js';
 
 const server = await setUpServer();
 const operator = await signInOperator(server);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
+import { signInOperator } from './browser.js';
 import { setUpServer } from '../server/fixture.js';
 import { createEmployer, createMember } from '../support/accounts.js';
 import {
@@ -11,7 +12,6 @@ import {
   uploadPhoto,
 } from '../support/records.js';
 import { runInParallel } from '../support/wait.js';
-import { signInOperator } from './browser.js';
 
 const server = await setUpServer();
 const operator = await signInOperator(server);

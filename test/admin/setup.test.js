@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { signInOperator } from './browser.js';
 import { createMember } from '../support/accounts.js';
 import { CATALOGUE, createSimApplication } from '../support/records.js';
 import { startTestServer } from '../support/server.js';
-import { signInOperator } from './browser.js';
 
 const OPEN_STEP_TITLES = 'li:has([aria-label="Needs attention"]) b';
 

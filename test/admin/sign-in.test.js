@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { createBrowser, signInOperator, signInWithCode } from './browser.js';
 import { HOUR_MS } from '../../domain/dates.js';
 import { addOperator, removeOperator } from '../../server/features/account/operators.js';
 import { setUpServer } from '../server/fixture.js';
@@ -12,7 +13,6 @@ import {
 } from '../support/accounts.js';
 import { CATALOGUE } from '../support/records.js';
 import { startTestServer } from '../support/server.js';
-import { createBrowser, signInOperator, signInWithCode } from './browser.js';
 
 const server = await setUpServer();
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { signInOperator } from './browser.js';
 import { setUpServer } from '../server/fixture.js';
 import { createMember } from '../support/accounts.js';
 import {
@@ -10,7 +11,6 @@ import {
   SIM_MOVE_DETAILS,
 } from '../support/records.js';
 import { waitUntil } from '../support/wait.js';
-import { signInOperator } from './browser.js';
 
 const server = await setUpServer();
 const operator = await signInOperator(server);

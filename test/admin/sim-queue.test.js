@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { signInOperator } from './browser.js';
 import { setUpServer } from '../server/fixture.js';
 import { createMember } from '../support/accounts.js';
 import {
@@ -11,7 +12,6 @@ import {
 } from '../support/records.js';
 import { startTestServer } from '../support/server.js';
 import { runInParallel } from '../support/wait.js';
-import { signInOperator } from './browser.js';
 
 const server = await setUpServer();
 const operator = await signInOperator(server);

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { slugField } from '../../../domain/fields.js';
 import {
   allowUnlimited,
   COUNTRY_FIELD,
@@ -13,6 +12,7 @@ import {
   ID_FIELD,
   TIME_FIELD,
 } from './fields.js';
+import { slugField } from '../../../domain/fields.js';
 
 const PICKUP_KINDS = ['store', 'airport'];
 
