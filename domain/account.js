@@ -6,7 +6,6 @@ import { createRule } from './validation.js';
 
 export const SELECTABLE_ROLES = ['member', 'employer'];
 export const ROLES = [...SELECTABLE_ROLES, 'operator'];
-export const SIGN_IN_CODE_LENGTH = 6;
 export const DISPLAY_NAME_MAX_LENGTH = 40;
 
 const EMAIL_MAX_LENGTH = 254;

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { AREA_IDS, KOREA_BOUNDS } from './areas.js';
 import { getSeoulDate } from './dates.js';
 import { createIntegerField, createTextField, dateField, makeOptional } from './fields.js';
+import { JOB_TYPES } from './job-types.js';
 import { addRules, findMissingFields } from './validation.js';
 
-export const JOB_TYPES = ['restaurant', 'cafe', 'convenience_store', 'delivery', 'other'];
 export const JOB_STATUSES = ['open', 'full', 'closed'];
 export const HOURLY_PAY_MAX_KRW = 1_000_000;
 export const JOB_TEXT_LIMITS = {

@@ -42,6 +42,8 @@ export async function buildApp({ services, db, settings, getNow, logger, realtim
   realtime.io.attach(app.server);
   const chatSocket = registerChatSocket({ realtime, services, logger });
   app.addHook('preClose', async () => {
+    // Otherwise a connection that is busy now would stay open, and idle, after its reply.
+    app.server.keepAliveTimeout = 1;
     realtime.stopAccepting();
     await chatSocket.waitUntilIdle();
   });

@@ -28,7 +28,9 @@ const environmentSchema = z.object({
   MAIL_FROM: z
     .string()
     .refine((mailbox) => /.@./.test(getMailAddress(mailbox)), 'must contain an e-mail address'),
-  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' }),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL', abort: true })
+    .regex(/^https?:\/\/[^/?#]+\/*$/i, 'must be an origin, without a path'),
   SECRET_KEY: z
     .string()
     .refine(
@@ -77,7 +79,7 @@ export function parseDatabaseUrl(environment) {
 /** Throws a SettingsError that names every missing or invalid variable. Blank means unset. */
 export function parseSettings(environment) {
   const values = parseEnvironment(environmentSchema, environment);
-  const publicUrl = values.PUBLIC_URL.replace(/\/+$/, '');
+  const publicUrl = new URL(values.PUBLIC_URL).origin;
   return {
     databaseUrl: values.DATABASE_URL,
     databasePoolSize: values.DATABASE_POOL_SIZE,
@@ -85,7 +87,7 @@ export function parseSettings(environment) {
     mailFrom: values.MAIL_FROM,
     publicUrl,
     appUrl: `${publicUrl}/app`,
-    isHttps: new URL(publicUrl).protocol === 'https:',
+    isHttps: publicUrl.startsWith('https:'),
     secretKey: Buffer.from(values.SECRET_KEY, 'base64'),
     host: values.HOST,
     port: values.PORT,

@@ -17,6 +17,8 @@ export function startWorker({ pool, taskList, timings, logger }) {
     pollInterval: timings.jobPollIntervalMs,
     noHandleSignals: true,
     parsedCronItems: [],
+    // Only with batching does `stop` wait until each job's outcome is stored.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message) => logger[LOG_LEVEL_BY_WORKER_LEVEL[level]](message)),
   });
 }

@@ -29,4 +29,5 @@ export default {
   roleAlreadySet: 'The role cannot be changed once it is chosen.',
   notOffered: 'This is no longer available. Choose another one.',
   photoUnavailable: 'One of the photos is no longer available. Add it again.',
+  idTaken: 'This ID is already in use. Choose another one.',
 };

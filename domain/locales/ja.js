@@ -29,4 +29,5 @@ export default {
   roleAlreadySet: '利用区分は一度選ぶと変更できません。',
   notOffered: '現在ご利用いただけません。別のものを選んでください。',
   photoUnavailable: '使用できない写真があります。もう一度追加してください。',
+  idTaken: 'このIDはすでに使われています。別のIDを入力してください。',
 };

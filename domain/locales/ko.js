@@ -29,4 +29,5 @@ export default {
   roleAlreadySet: '회원 유형은 한 번 선택하면 바꿀 수 없어요.',
   notOffered: '지금은 이용할 수 없어요. 다른 항목을 선택해 주세요.',
   photoUnavailable: '사용할 수 없는 사진이 있어요. 다시 추가해 주세요.',
+  idTaken: '이미 사용 중인 ID예요. 다른 ID를 입력해 주세요.',
 };

@@ -29,4 +29,5 @@ export default {
   roleAlreadySet: 'Không thể đổi vai trò sau khi đã chọn.',
   notOffered: 'Lựa chọn này không còn nữa. Hãy chọn mục khác.',
   photoUnavailable: 'Có ảnh không còn dùng được. Hãy thêm lại ảnh đó.',
+  idTaken: 'Mã này đã được dùng. Hãy chọn mã khác.',
 };

@@ -29,4 +29,5 @@ export default {
   roleAlreadySet: '身份一经选择无法更改。',
   notOffered: '该选项已不可用，请选择其他选项。',
   photoUnavailable: '有照片已失效，请重新添加。',
+  idTaken: '该ID已被使用，请换一个。',
 };

@@ -16,14 +16,18 @@ export const photoRequestSchema = {
   body: z.object({ photo: z.file().optional() }).meta({ required: ['photo'] }),
 };
 
+function rejectUpload(error) {
+  const isTooLarge = error.code === 'FST_REQ_FILE_TOO_LARGE';
+  throw isTooLarge ? createPhotoTooLargeError() : new AppError('invalid_image');
+}
+
 /** Reads the `photo` part into memory; nothing is written to disk. */
 export async function readPhotoPart(request) {
-  try {
-    const part = await request.file();
-    if (part?.fieldname === 'photo') return await part.toBuffer();
-  } catch (error) {
-    const isTooLarge = error.code === 'FST_REQ_FILE_TOO_LARGE';
-    throw isTooLarge ? createPhotoTooLargeError() : new AppError('invalid_image');
-  }
-  throw createFieldError('photo', 'required');
+  const part = await request.file().catch(rejectUpload);
+  if (part?.fieldname !== 'photo') throw createFieldError('photo', 'required');
+
+  const photo = await part.toBuffer().catch(rejectUpload);
+  // `toBuffer` does not notice a cut that falls exactly between two chunks.
+  if (part.file.truncated) throw createPhotoTooLargeError();
+  return photo;
 }

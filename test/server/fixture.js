@@ -7,6 +7,7 @@ import { ERROR_STATUS_BY_CODE } from '../../domain/errors.js';
 import { expectStatus } from '../support/client.js';
 import { insertCatalogue } from '../support/records.js';
 import { startTestServer } from '../support/server.js';
+import { waitUntil } from '../support/wait.js';
 
 /** Starts the server that a file's tests share. Each test creates its own accounts and records. */
 export async function setUpServer(options) {
@@ -44,13 +45,6 @@ export function getIds(records) {
   return records.map(({ id }) => id);
 }
 
-/** A promise that the test resolves, to hold a provider call until the right moment. */
-export function createDeferred() {
-  const deferred = {};
-  deferred.promise = new Promise((resolve) => (deferred.resolve = resolve));
-  return deferred;
-}
-
 /** Returns every row of every table as text, the job queue's included. Bytes appear as hex. */
 export async function dumpDatabase(db) {
   const { rows: tables } = await sql`
@@ -71,4 +65,38 @@ export function assertNoLineContains(lines, secrets) {
   const needles = secrets.map((secret) => secret.toLowerCase());
   const matches = lines.filter((line) => needles.some((text) => line.toLowerCase().includes(text)));
   assert.deepEqual(matches, []);
+}
+
+/** One entry per charge of the account: how many times that charge was refunded. */
+export function listRefundCounts(providers, account) {
+  return providers.payments.getCharges(account.id).map(({ refundKeys }) => refundKeys.size);
+}
+
+export function waitForMail(server, account, subjectPattern) {
+  const getMails = () => server.mailer.getMailsTo(account.email);
+  return waitUntil(() => getMails().find(({ subject }) => subjectPattern.test(subject)));
+}
+
+/** Holds calls to a provider's method until `release`, and then lets them take effect. */
+export function holdCalls(context, provider, method) {
+  const callProvider = provider[method];
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const { mock } = context.mock.method(provider, method, async (...parameters) => {
+    await released;
+    return callProvider(...parameters);
+  });
+  context.after(() => release());
+  return { mock, release, waitForCall: () => waitUntil(() => mock.callCount() > 0) };
+}
+
+/** Makes a provider's method reject, for the rest of the test or for `times` calls. */
+export function failCalls(context, provider, method, times = Infinity) {
+  const reject = () => Promise.reject(new Error(`${method} is down`));
+  return context.mock.method(provider, method, reject, { times }).mock;
+}
+
+export function sweepPaymentsAfter(server, durationMs) {
+  server.clock.advance(durationMs);
+  return server.services.settlement.settleDuePayments();
 }

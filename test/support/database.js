@@ -10,6 +10,7 @@ import {
 } from '../../dev/database.js';
 
 const POSTGRES_URL = getPostgresUrl(process.env);
+const REMEDY = 'Start PostgreSQL and run "createuser --createdb $USER", or set DATABASE_URL.';
 
 async function runMaintenanceQuery(text, values) {
   const pool = new pg.Pool({ connectionString: replaceDatabaseName(POSTGRES_URL, 'postgres') });
@@ -20,7 +21,9 @@ async function runMaintenanceQuery(text, values) {
 export async function createScratchDatabase() {
   const name = `dochak_test_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(POSTGRES_URL, name);
-  await createDatabaseIfMissing(url);
+  await createDatabaseIfMissing(url).catch((error) => {
+    throw new Error(`Cannot create a test database (${error.message || error.code}). ${REMEDY}`);
+  });
 
   return {
     url,

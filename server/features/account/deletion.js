@@ -10,6 +10,7 @@ export function createAccountDeletion({
   applications,
   jobs,
   chats,
+  reports,
 }) {
   return {
     /** Posts, comments, photos, translations, blocks and unsent mail go with the user's row. */
@@ -20,7 +21,7 @@ export function createAccountDeletion({
         // Holds back every concurrent insert that references the user.
         await trx.selectFrom('users').select('id').where('id', '=', id).forUpdate().execute();
 
-        for (const service of [applications, jobs, chats, esimOrders, simApplications]) {
+        for (const service of [applications, jobs, chats, reports, esimOrders, simApplications]) {
           await service.removeUserData(trx, id);
         }
         await signInCodes.deleteForEmail(trx, email);

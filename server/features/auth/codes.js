@@ -2,8 +2,8 @@ import { randomInt } from 'node:crypto';
 
 import { sql } from 'kysely';
 
-import { SIGN_IN_CODE_LENGTH } from '../../../domain/account.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/dates.js';
+import { SIGN_IN_CODE_LENGTH } from '../../../domain/sign-in-code.js';
 import { runTransaction } from '../../db/transaction.js';
 import { AppError } from '../../errors.js';
 

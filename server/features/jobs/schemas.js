@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { AREA_IDS } from '../../../domain/areas.js';
 import { createIntegerField, makeOptional } from '../../../domain/fields.js';
 import { APPLICATION_STATES } from '../../../domain/job-applications.js';
-import { HOURLY_PAY_MAX_KRW, JOB_STATUSES, JOB_TYPES } from '../../../domain/jobs.js';
+import { JOB_TYPES } from '../../../domain/job-types.js';
+import { HOURLY_PAY_MAX_KRW, JOB_STATUSES } from '../../../domain/jobs.js';
 import {
   calendarDateField,
   pageQuerySchema,

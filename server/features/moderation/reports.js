@@ -1,5 +1,5 @@
 import { lockTarget, REPORT_TARGETS, updateTarget } from './targets.js';
-import { REPORT_HIDE_THRESHOLD } from '../../../domain/reports.js';
+import { REPORT_HIDE_THRESHOLD, REPORT_REASONS } from '../../../domain/reports.js';
 import { runTransaction } from '../../db/transaction.js';
 import { AppError } from '../../errors.js';
 
@@ -48,6 +48,16 @@ export function createReports({ db, rateLimits, notices, getNow }) {
         }
         return report;
       });
+    },
+
+    /** The reports stay in the review queue, without any text that the reporter wrote. */
+    async removeUserData(trx, userId) {
+      await trx
+        .updateTable('reports')
+        .set({ reason: 'other' })
+        .where('reporterId', '=', userId)
+        .where('reason', 'not in', REPORT_REASONS)
+        .execute();
     },
   };
 }

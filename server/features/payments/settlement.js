@@ -3,7 +3,7 @@ import pTimeout from 'p-timeout';
 
 import { MINUTE_MS } from '../../../domain/dates.js';
 import { runTransaction } from '../../db/transaction.js';
-import { AppError } from '../../errors.js';
+import { AppError, createNotFoundError } from '../../errors.js';
 import { releaseIdempotencyKey } from '../../http/idempotency.js';
 import { createSingleFlight } from '../../single-flight.js';
 
@@ -11,6 +11,8 @@ const ATTEMPTS_BEFORE_BACKOFF = 4;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 const SWEEP_BATCH_SIZE = 200;
 const SWEEP_CONCURRENCY = 8;
+
+const createDeclinedError = () => new AppError('payment_declined');
 
 /**
  * What settlement needs from each kind of purchase.
@@ -105,23 +107,30 @@ export function createSettlement({
     });
   }
 
-  // Each step either throws or leaves the payment settled, deleted or in a later state.
   const stepByState = {
     pending: charge,
     paid: (payment) => purchasesByKind[payment.kind].deliver(payment),
     refund_pending: refund,
   };
 
+  async function runStep(payment) {
+    try {
+      await stepByState[payment.state](payment);
+    } catch (error) {
+      logger.warn({ err: error, paymentId: payment.id, state: payment.state }, 'Outcome unknown');
+      await purchasesByKind[payment.kind].handleUnknownOutcome?.(payment);
+    }
+  }
+
+  /** Runs steps until the payment is settled or a step leaves its state unchanged. */
   async function runAttempt(paymentId) {
     let payment = await claimAttempt(paymentId);
     while (payment) {
-      try {
-        await stepByState[payment.state](payment);
-      } catch (error) {
-        await purchasesByKind[payment.kind].handleUnknownOutcome?.(payment);
-        throw error;
-      }
-      payment = await selectUnsettled().where('id', '=', paymentId).executeTakeFirst();
+      await runStep(payment);
+      payment = await selectUnsettled()
+        .where('id', '=', paymentId)
+        .where('state', '<>', payment.state)
+        .executeTakeFirst();
     }
   }
 
@@ -130,7 +139,7 @@ export function createSettlement({
     if (isClosed) return;
     await runningAttempts.run(paymentId, () =>
       runAttempt(paymentId).catch((error) => {
-        logger.warn({ err: error, paymentId }, 'Payment is still unsettled');
+        logger.error({ err: error, paymentId }, 'Settlement attempt failed');
       }),
     );
   }
@@ -143,14 +152,15 @@ export function createSettlement({
      * it then stands. `loadPurchase(createError)` must throw that error if the purchase is gone.
      */
     async waitForPurchase(loadPurchase) {
-      // Only a decline deletes a purchase.
-      const createError = () => new AppError('payment_declined');
-      const purchase = await loadPurchase(createError);
-      if (!purchase.paymentId) return purchase;
-
-      const options = { milliseconds: timings.purchaseWaitMs, message: false };
-      await pTimeout(settlePayment(purchase.paymentId), options);
-      return loadPurchase(createError);
+      // A decline deletes the purchase and its payment.
+      const { paymentId } = await loadPurchase(createDeclinedError);
+      if (paymentId) {
+        const options = { milliseconds: timings.purchaseWaitMs, message: false };
+        await pTimeout(settlePayment(paymentId), options);
+        const payment = db.selectFrom('payments').select('id').where('id', '=', paymentId);
+        await payment.executeTakeFirstOrThrow(createDeclinedError);
+      }
+      return loadPurchase(createNotFoundError);
     },
 
     async settleDuePayments() {

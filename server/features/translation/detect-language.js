@@ -22,14 +22,18 @@ const CAPITALIZED_WORD_WEIGHT = 0.25;
 
 const MIN_KANA_SHARE = 0.15;
 const MIN_VIETNAMESE_WORD_SHARE = 0.35;
-const MIN_WORDS_WITHOUT_DOUBT = 3;
+const MIN_SAMPLE_WORDS = 3;
 
 function countMatches(text, pattern) {
   return text.match(pattern)?.length ?? 0;
 }
 
+function isLowerCase(word) {
+  return word === word.toLowerCase();
+}
+
 function weighLatinWords(words) {
-  const getWeight = (word) => (word === word.toLowerCase() ? 1 : CAPITALIZED_WORD_WEIGHT);
+  const getWeight = (word) => (isLowerCase(word) ? 1 : CAPITALIZED_WORD_WEIGHT);
   return words.reduce((sum, word) => sum + getWeight(word), 0);
 }
 
@@ -45,9 +49,10 @@ function detectLatinLanguage(words, authorLanguage) {
   const vietnameseShare = weighLatinWords(vietnameseWords) / weighLatinWords(words);
   if (vietnameseShare >= MIN_VIETNAMESE_WORD_SHARE) return 'vi';
 
-  const result = eld.detect(words.join(' '));
-  const isInDoubt = !result.isReliable() || words.length < MIN_WORDS_WITHOUT_DOUBT;
-  if (isInDoubt && LATIN_LANGUAGES.includes(authorLanguage)) return authorLanguage;
+  const lowerCaseWords = words.filter(isLowerCase);
+  const sample = lowerCaseWords.length >= MIN_SAMPLE_WORDS ? lowerCaseWords : words;
+  const result = eld.detect(sample.join(' '));
+  if (!result.isReliable() && LATIN_LANGUAGES.includes(authorLanguage)) return authorLanguage;
   return result.language || 'en';
 }
 
