@@ -112,8 +112,16 @@ export function hasUnreadGlyph(strip, characters) {
   );
 }
 
-/** Whether more glyphs are shaped like an I than there are narrow letters. */
-export function hasSurplusStem(strip, characters) {
-  const narrowLetters = characters.filter(({ symbol }) => 'IJ'.includes(symbol));
-  return findStemGroups(strip).flat().length > narrowLetters.length;
+/** Whether two glyphs have to share a character. Rarely, that is a letter that fell apart. */
+export function hasSurplusGlyph(strip, characters) {
+  let nextIndex = 0;
+  return findWholeGlyphs(strip).some((glyph) => {
+    nextIndex =
+      1 +
+      characters.findIndex(
+        (character, index) =>
+          index >= nextIndex && getDistance(character, glyph) <= UNREAD_DISTANCE,
+      );
+    return nextIndex === 0;
+  });
 }

@@ -8,9 +8,9 @@ const LINE_SPACING = 1.65;
 const SPOT_WIDTH = 0.6;
 // Gray levels.
 const SATURATED_BACKGROUND = 254;
-const UNSATURATED_BACKGROUND = 240;
+const UNSATURATED_BACKGROUND = 236;
 const FADED_INK = 140;
-const VANISHING_INK = 232;
+const INVISIBLE_INK = 243;
 
 /** The spot `x` line heights along `textBox` from its left end and `y` line heights below it. */
 function measureSpotAt(photo, textBox, x, y = 0) {
@@ -21,35 +21,46 @@ function measureSpotAt(photo, textBox, x, y = 0) {
   });
 }
 
-/** A white spot can hide letters if the letter beside it is fading, or if its edge is abrupt. */
-function canHideLetters(spot, letterSpot) {
-  return (
-    spot.background >= SATURATED_BACKGROUND &&
-    spot.darkest > VANISHING_INK &&
-    (letterSpot.darkest > FADED_INK || letterSpot.background < UNSATURATED_BACKGROUND)
-  );
+function isBurntOut({ background, darkest }) {
+  return background >= SATURATED_BACKGROUND && darkest >= INVISIBLE_INK;
+}
+
+/** On an evenly white card, the letter beside a blank spot is dark and on white itself. */
+function isBesideGlare({ background, darkest }) {
+  return darkest > FADED_INK || background < UNSATURATED_BACKGROUND;
+}
+
+/** Whether the ink, fading as it does toward `outerSpot`, would be invisible a word space further. */
+function isFadingOut(innerSpot, outerSpot) {
+  const extrapolatedInk = outerSpot.darkest + 1.3 * (outerSpot.darkest - innerSpot.darkest);
+  // A white spot beside a normal background has a hard edge, where ink vanishes without fading.
+  return extrapolatedInk >= INVISIBLE_INK || outerSpot.background < UNSATURATED_BACKGROUND;
 }
 
 function hasGlareOnLine(photo, textBox) {
   const length = textBox.width / textBox.height;
   const measure = (x, y) => measureSpotAt(photo, textBox, x, y);
-  const firstLetter = measure(SPOT_WIDTH / 2);
-  const lastLetter = measure(length - SPOT_WIDTH / 2);
+  const hasHiddenEnd = (endX, direction) =>
+    [1, 2].some((step) => isBurntOut(measure(endX + direction * step * SPOT_WIDTH))) &&
+    isFadingOut(
+      measure(endX - 2.5 * direction * SPOT_WIDTH),
+      measure(endX - 0.5 * direction * SPOT_WIDTH),
+    );
+  const hasHiddenLine = (direction) =>
+    isBurntOut(measure(SPOT_WIDTH, direction * LINE_SPACING)) &&
+    isBesideGlare(measure(SPOT_WIDTH / 2));
   const spots = Array.from({ length: length / SPOT_WIDTH }, (_, index) =>
     measure((index + 0.5) * SPOT_WIDTH),
   );
+  // Two blank spots in succession are wider than a word space.
+  const hasHiddenMiddle = spots
+    .slice(2)
+    .some(
+      (spot, index) =>
+        isBurntOut(spot) && isBurntOut(spots[index + 1]) && isBesideGlare(spots[index]),
+    );
   return (
-    canHideLetters(measure(length + SPOT_WIDTH), lastLetter) ||
-    [-LINE_SPACING, LINE_SPACING].some((y) =>
-      canHideLetters(measure(SPOT_WIDTH, y), firstLetter),
-    ) ||
-    // One blank spot inside the line is a space; two in succession are wider than a space.
-    spots
-      .slice(2)
-      .some((spot, index) =>
-        [spot, spots[index + 1]].every((blank) => canHideLetters(blank, spots[index])),
-      ) ||
-    (firstLetter.darkest > VANISHING_INK - 40 && canHideLetters(measure(-SPOT_WIDTH), firstLetter))
+    hasHiddenMiddle || hasHiddenEnd(0, -1) || hasHiddenEnd(length, 1) || [-1, 1].some(hasHiddenLine)
   );
 }
 

@@ -21,6 +21,7 @@ const CAPITAL_PATTERN = /[A-Zclosuvwxz]/g;
 const LOWERCASE_PATTERN = /[abdefghmnrt]/g;
 const MIN_CAPITAL_PROBABILITY = 0.5;
 const MIN_CAPITAL_SHARE = 0.45;
+const MAX_SPURIOUS_CAPITAL_COUNT = 5;
 const MIN_LABEL_GAP = 0.35 * CAP_HEIGHT;
 const MAX_BRACKET_WIDTH = 0.5 * CAP_HEIGHT;
 const MIN_BRACKET_PROBABILITY = 0.25;
@@ -37,7 +38,10 @@ export function isUppercaseLatin({ ink, span }, steps) {
   );
   const countMatches = (pattern) => text.match(pattern)?.length ?? 0;
   const capitalCount = countMatches(CAPITAL_PATTERN) - countMatches(LOWERCASE_PATTERN);
-  return capitalCount > MIN_CAPITAL_SHARE * estimateLetterCount(ink, span);
+  return (
+    capitalCount >
+    Math.min(MAX_SPURIOUS_CAPITAL_COUNT, MIN_CAPITAL_SHARE * estimateLetterCount(ink, span))
+  );
 }
 
 /** Crops off the leading non-Latin words that end before `columnX`, where the values start. */

@@ -1,4 +1,4 @@
-import { hasSurplusStem, hasUnreadGlyph, restoreDroppedStems } from './dropped-letters.js';
+import { hasSurplusGlyph, hasUnreadGlyph, restoreDroppedStems } from './dropped-letters.js';
 import { removeBracketedText } from './latin-text.js';
 import { getSpaceProbabilities } from './word-spaces.js';
 import { confirmReading } from '../ocr/consensus.js';
@@ -7,12 +7,12 @@ import { recognizeText } from '../ocr/recognize-text.js';
 
 const NAME_LINE_PATTERN = /^-?[A-Z]+([ '-][A-Z]+)*-?$/;
 const UNREAD_GLYPH_CONFIDENCE = 0.55;
-const SURPLUS_STEM_CONFIDENCE = 0.68;
+const SURPLUS_GLYPH_CONFIDENCE = 0.68;
 const TOUCHING_LETTERS_CONFIDENCE = 0.85;
 
 function getGlyphConfidence(strip, characters) {
   if (hasUnreadGlyph(strip, characters)) return UNREAD_GLYPH_CONFIDENCE;
-  if (hasSurplusStem(strip, characters)) return SURPLUS_STEM_CONFIDENCE;
+  if (hasSurplusGlyph(strip, characters)) return SURPLUS_GLYPH_CONFIDENCE;
   return strip.glyphs.length < 0.8 * characters.length ? TOUCHING_LETTERS_CONFIDENCE : 1;
 }
 

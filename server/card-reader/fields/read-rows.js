@@ -13,7 +13,8 @@ const MAX_ROWS_AFTER_COUNTRY = 3;
 // Relative to the height of the number.
 const MAX_LABEL_HEIGHT = 0.8;
 const PROBE_WIDTH = 3 * CAP_HEIGHT;
-const LABEL_PATTERN = /^.{0,2}NAME$|COUNTRY|REGION$|NATIONALITY|^STATUS$|^SEX[MF]?$|SPECIMEN/;
+const LABEL_PATTERN =
+  /^.{0,2}NAME$|COUNTRY|REGION$|NATIONALITY|REGISTRATION|STATUS$|^SEX[MF]?$|SPECIMEN/;
 
 /** Reading only the start of a small row is enough to tell a label from a value. */
 async function isSmallLabel(models, strip, numberBox) {

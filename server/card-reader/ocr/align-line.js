@@ -7,27 +7,31 @@ const RASTER_HEIGHT = 40;
 const VERTICAL_MARGIN_RATIO = 1.4;
 const CONTRAST_OPTIONS = { cellWidth: 16, cellHeight: RASTER_HEIGHT, minContrastRatio: 0.3 };
 const MIN_INK = 0.45;
+const MAX_INK = 0.7;
 const MAX_SHEAR = 0.3;
-const SEARCH_STEPS = [0, -1, 1, -2, 2, -3, 3, -4, 4, -5, 5, -6, 6].map((step) => step / 6);
+const MAX_SLOPE = 0.08;
+const MAX_BASELINE_DRIFT = 12;
 
-/** The inked pixels, relative to the center of the raster. */
+/** The inked pixels as parallel arrays, with coordinates relative to the center of the raster. */
 function getInkPoints({ pixels, width, height }) {
-  const points = [];
+  const points = { xs: [], ys: [], weights: [] };
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
-      const weight = Math.min(0.25, pixels[y * width + x] - MIN_INK);
-      if (weight > 0) points.push({ x: x - width / 2, y: y - height / 2, weight });
+      if (pixels[y * width + x] <= MIN_INK) continue;
+      points.xs.push(x - width / 2);
+      points.ys.push(y - height / 2);
+      points.weights.push(Math.min(MAX_INK, pixels[y * width + x]) - MIN_INK);
     }
   }
   return points;
 }
 
-/** A histogram of ink by `getOffset(point)`, with offset 0 in the middle bin. */
-function projectPoints(points, binCount, getOffset) {
+/** A histogram of `positions - slope * distances`, with 0 in the middle bin. */
+function projectPoints({ positions, distances, weights, binCount }, slope) {
   const profile = new Float32Array(binCount);
-  for (const point of points) {
-    const bin = Math.floor(getOffset(point) + binCount / 2 + 0.5);
-    if (bin >= 0 && bin < binCount) profile[bin] += point.weight;
+  for (let index = 0; index < weights.length; index++) {
+    const bin = Math.floor(positions[index] - slope * distances[index] + binCount / 2 + 0.5);
+    if (bin >= 0 && bin < binCount) profile[bin] += weights[index];
   }
   return profile;
 }
@@ -35,6 +39,14 @@ function projectPoints(points, binCount, getOffset) {
 /** Highest when the projection runs along the strokes and so concentrates them in few bins. */
 function getEnergy(profile) {
   return profile.reduce((sum, value) => sum + value * value, 0);
+}
+
+/** A coarse search, then a fine one, for the slope that gives the sharpest projection. */
+function findBestSlope(projection, maxSlope) {
+  const findBestStep = (steps) =>
+    findMaximum(steps, (step) => getEnergy(projectPoints(projection, (step * maxSlope) / 7)));
+  const coarseStep = findBestStep([0, -2, 2, -4, 4, -6, 6]);
+  return (findBestStep([coarseStep, coarseStep - 1, coarseStep + 1]) * maxSlope) / 7;
 }
 
 /** The run of inked rows around the center; it excludes descenders and neighboring lines. */
@@ -57,20 +69,13 @@ export function alignLine(photo, box) {
   const width = 2 * Math.ceil(box.width / pixelSize / 2);
   const region = { ...box, shear: 0, width: width * pixelSize, height: RASTER_HEIGHT * pixelSize };
   const raster = smoothRaster(sampleBox(photo, region, width, RASTER_HEIGHT));
-  const points = getInkPoints(extractInk(raster, CONTRAST_OPTIONS));
+  const { xs, ys, weights } = getInkPoints(extractInk(raster, CONTRAST_OPTIONS));
 
-  const projectRows = (slope) => projectPoints(points, RASTER_HEIGHT, ({ x, y }) => y - slope * x);
-  const projectColumns = (shear) => projectPoints(points, width, ({ x, y }) => x - shear * y);
-  const maxSlope = Math.min(0.08, 12 / width);
-  const slope = findMaximum(
-    SEARCH_STEPS.map((step) => step * maxSlope),
-    (candidate) => getEnergy(projectRows(candidate)),
-  );
-  const shear = findMaximum(
-    SEARCH_STEPS.map((step) => step * MAX_SHEAR),
-    (candidate) => getEnergy(projectColumns(candidate)),
-  );
-  const { top, bottom } = findTextBand(projectRows(slope));
+  const rowProjection = { positions: ys, distances: xs, weights, binCount: RASTER_HEIGHT };
+  const columnProjection = { positions: xs, distances: ys, weights, binCount: width };
+  const slope = findBestSlope(rowProjection, Math.min(MAX_SLOPE, MAX_BASELINE_DRIFT / width));
+  const shear = findBestSlope(columnProjection, MAX_SHEAR);
+  const { top, bottom } = findTextBand(projectPoints(rowProjection, slope));
   return {
     ...translateBox(region, 0, ((top + bottom - RASTER_HEIGHT) / 2) * pixelSize),
     height: (bottom - top) * pixelSize,

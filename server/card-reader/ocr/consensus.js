@@ -17,7 +17,8 @@ export function combineReadings(readings) {
 
   // Readings of the same pixels are correlated, so a second one removes at most half of the doubt.
   const jointConfidence = 1 - (1 - best) * (1 - second / 2);
-  return { ...winner, confidence: (jointConfidence * getSupport(agreeing)) / getSupport(readings) };
+  const dissent = getSupport(readings) / getSupport(agreeing) - 1;
+  return { ...winner, confidence: jointConfidence / (1 + dissent ** 2) };
 }
 
 /** Reads `strip` again in other views, with `parseSteps`, until the combined reading is conclusive. */

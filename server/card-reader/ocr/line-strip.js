@@ -7,7 +7,8 @@ import {
   TEXT_TOP,
   findGlyphs,
 } from './glyphs.js';
-import { sliceBox, toLocalPoint } from '../image/geometry.js';
+import { isNearPhotoEdge } from '../image/defects.js';
+import { containsPoint, getBounds, sliceBox, toLocalPoint } from '../image/geometry.js';
 import { extractLineInk } from '../image/line-ink.js';
 import { sampleBox } from '../image/sampling.js';
 
@@ -51,6 +52,16 @@ export function getTextBox(strip, span = strip.span) {
   return sliceBox(strip.box, toLocalX(span.left), toLocalX(span.right));
 }
 
+/** Sampling repeats the edge of the photo, which draws a cut letter out into a long smear. */
+function eraseOutsidePhoto(photo, strip) {
+  if (!isNearPhotoEdge(photo, strip.box, 0)) return;
+  const { pixels, width } = strip.ink;
+  for (let x = 0; x < width; x++) {
+    if (containsPoint(getBounds(photo), getTextBox(strip, { left: x, right: x + 1 }))) continue;
+    for (let index = x; index < pixels.length; index += width) pixels[index] = 0;
+  }
+}
+
 /** Turns a box as high as the capitals into one like the detector's. */
 export function addLeading(textBox) {
   return { ...textBox, height: 1.5 * textBox.height };
@@ -71,6 +82,7 @@ export function createLineStrip(photo, detectedBox) {
       left: Math.round(center - halfWidth),
       right: Math.round(center + halfWidth),
     };
+    eraseOutsidePhoto(photo, strip);
     const glyphs = findGlyphs(strip.ink, detectedSpan);
     const { left } = glyphs[0] ?? detectedSpan;
     const { right } = glyphs.at(-1) ?? detectedSpan;

@@ -10,6 +10,7 @@ export const FAST_VIEW = { letterWidth: 20, inputHeight: 32, capHeight: 21 };
 export const CONFIRMATION_VIEWS = [
   { letterWidth: 24, inputHeight: 48, capHeight: 31 },
   { letterWidth: 30, inputHeight: 32, capHeight: 23, isSharpened: true },
+  { letterWidth: 30, inputHeight: 48, capHeight: 27 },
 ];
 
 const TIME_STEP_WIDTH = 8;
