@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: spacing.xs },
   regular: { minHeight: sizes.button, borderRadius: radii.button, paddingHorizontal: spacing.xl },
   compact: { borderRadius: radii.control, paddingHorizontal: spacing.lg },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   iconButton: { alignItems: 'center' },
   textButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   inline: { marginVertical: -spacing.md },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from './Button.js';
 import { FieldError } from './form/FieldFrame.js';
@@ -60,7 +60,5 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
     borderRadius: sizes.touchTarget / 2,
     backgroundColor: colors.fill,
-    // A phone's multiline input grows with its text; a browser's needs this.
-    ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
 });

@@ -35,6 +35,7 @@ export function Summary({
   leading,
   title,
   detail,
+  detailLineCount,
   trailing,
   variant = 'strong',
   color,
@@ -47,7 +48,11 @@ export function Summary({
         <Text variant={variant} color={color}>
           {title}
         </Text>
-        {Boolean(detail) && <MutedText color={detailColor}>{detail}</MutedText>}
+        {Boolean(detail) && (
+          <MutedText color={detailColor} numberOfLines={detailLineCount}>
+            {detail}
+          </MutedText>
+        )}
       </Column>
       {trailing}
     </Row>

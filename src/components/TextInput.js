@@ -12,7 +12,7 @@ export function TextInput({ style, ...props }) {
       placeholderTextColor={colors.muted}
       cursorColor={colors.primary}
       maxFontSizeMultiplier={2}
-      style={[styles.input, style]}
+      style={[styles.input, props.multiline && styles.multiline, style]}
       {...props}
     />
   );
@@ -27,4 +27,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // A phone's multiline input grows with its text; a browser's needs this.
+  multiline: Platform.select({ web: { fieldSizing: 'content' }, default: {} }),
 });

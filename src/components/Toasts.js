@@ -16,7 +16,7 @@ export function Toasts() {
   return (
     <Toaster
       theme="light"
-      visibleToasts={2}
+      visibleToasts={1}
       offset={top + sizes.topBar + spacing.md}
       icons={ICONS}
       toastOptions={TOAST_OPTIONS}

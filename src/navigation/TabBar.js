@@ -1,6 +1,7 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { STACK_SCREENS, TABS } from './routes.js';
 import { Icon } from '../components/Icon.js';
@@ -42,7 +43,8 @@ function TabButton({ tab, isSelected, unreadCount, onPress }) {
   );
 }
 
-export function TabBar({ state, navigation, insets }) {
+export function TabBar({ state, navigation }) {
+  const insets = useSafeAreaInsets();
   const summary = useSummary().data;
   const screenName = getFocusedRouteNameFromRoute(state.routes[state.index]);
   if (STACK_SCREENS.some(({ name, hasFooter }) => name === screenName && hasFooter)) return null;

@@ -1,9 +1,10 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { enableScreens } from 'react-native-screens';
 
 // The default on phones. In a browser it takes inactive tabs out of the keyboard's tab order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 export const Stack = createStackNavigator();
 

@@ -9,6 +9,9 @@ import { useFormatters } from '../../utils/format.js';
 import { MutedText } from '../Text.js';
 import { TextInput } from '../TextInput.js';
 
+// One line of text that wraps instead of scrolling, so that all of it can be checked.
+const WRAPPING_PROPS = { multiline: true, blurOnSubmit: true };
+
 function CharacterCounter({ text, maxLength }) {
   const { formatNumber } = useFormatters();
   const length = countCodePoints(normalizeText(text));
@@ -31,6 +34,7 @@ export function TextField({
   icon,
   hint,
   counterMax,
+  wrapsText,
   onChangeText,
   ...inputProps
 }) {
@@ -60,6 +64,7 @@ export function TextField({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={inputProps.multiline ? styles.multiline : styles.singleLine}
+        {...(wrapsText && WRAPPING_PROPS)}
         {...inputProps}
       />
       {counterMax && <CharacterCounter text={value} maxLength={counterMax} />}

@@ -35,7 +35,7 @@ export function PostCard({ post }) {
       </Row>
       <Row align="flex-end">
         {' '}
-        <Row grow wrap justify="space-between">
+        <Row grow wrap justify="space-between" style={styles.metadata}>
           <MutedText variant="caption">
             {joinDetails(post.authorName, formatAge(post.createdAt))}
           </MutedText>
@@ -44,7 +44,7 @@ export function PostCard({ post }) {
         </Row>
         <Row
           gap="xs"
-          style={styles.commentCount}
+          style={styles.metadata}
           role="img"
           aria-label={t('comments.count', { count: post.commentCount })}
         >
@@ -58,5 +58,5 @@ export function PostCard({ post }) {
 
 const styles = StyleSheet.create({
   thumbnail: { width: 84, height: 84 },
-  commentCount: { minHeight: 24 },
+  metadata: { minHeight: 24 },
 });

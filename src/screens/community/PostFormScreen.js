@@ -56,7 +56,7 @@ function PostFields({ control, photoUploads }) {
     <>
       <SegmentedField {...getFieldProps('board')} options={useBoardOptions()} />
       <Card>
-        <TextField {...getFieldProps('title')} counterMax={POST_TITLE_MAX_LENGTH} />
+        <TextField {...getFieldProps('title')} wrapsText counterMax={POST_TITLE_MAX_LENGTH} />
         {board === 'trade' && (
           <TextField
             {...getFieldProps('priceKrw')}

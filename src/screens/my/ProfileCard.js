@@ -40,6 +40,7 @@ export function ProfileCard({ user }) {
         leading={<Avatar name={user.displayName} size={56} />}
         title={user.displayName}
         detail={user.email}
+        detailLineCount={1}
         trailing={
           <IconButton
             icon="create-outline"

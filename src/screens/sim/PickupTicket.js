@@ -20,7 +20,6 @@ export function PickupTicket({ application }) {
   const facts = [
     { label: t('sim.pickup.date'), value: arrivalDate && formatDate(arrivalDate, 'weekday') },
     { label: t('sim.pickup.time'), value: arrivalTime },
-    { label: t('sim.pickup.hours'), value: formatOpeningHours(pickupPoint, t) },
   ];
 
   return (
@@ -32,7 +31,10 @@ export function PickupTicket({ application }) {
         )}
         <MutedText selectable>{pickupPoint.address}</MutedText>
       </Column>
-      <FactColumns facts={facts.filter(({ value }) => value)} />
+      {arrivalDate && <FactColumns facts={facts.filter(({ value }) => value)} />}
+      <Hint icon="time-outline" color={colors.ink}>
+        {t('sim.pickup.hours')} {formatOpeningHours(pickupPoint, t)}
+      </Hint>
       <Hint icon="id-card-outline" color={colors.ink}>
         {t(`sim.pickup.bring.${idType}`)}
       </Hint>

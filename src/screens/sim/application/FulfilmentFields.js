@@ -1,5 +1,6 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ArrivalDateField } from './ArrivalDateField.js';
 import { ARRIVAL_MAX_DAYS_AHEAD, isOpenAt } from '../../../../domain/sim-application.js';
@@ -45,11 +46,11 @@ export function AirportFields({ control, pickupPoints }) {
   return (
     <>
       <PickupPointField control={control} pickupPoints={pickupPoints} />
-      <Row align="flex-start">
-        <Column grow>
+      <Row wrap align="flex-start">
+        <Column style={styles.halfWidth}>
           <ArrivalDateField control={control} />
         </Column>
-        <Column grow>
+        <Column style={styles.halfWidth}>
           <DateTimeField
             control={control}
             name="arrivalTime"
@@ -83,6 +84,7 @@ export function DeliveryFields({ control }) {
       <TextField
         control={control}
         name="delivery.street"
+        wrapsText
         label={t('sim.delivery.street')}
         hint={t('sim.delivery.streetHint')}
         autoComplete="street-address"
@@ -91,3 +93,5 @@ export function DeliveryFields({ control }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ halfWidth: { flexGrow: 1, flexBasis: 155 } });

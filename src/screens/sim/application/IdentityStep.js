@@ -63,6 +63,7 @@ function IdentityFields({ form, idType }) {
       <TextField
         control={control}
         name="fullName"
+        wrapsText
         label={t('sim.identity.fullName')}
         hint={t('sim.identity.fullNameHint')}
         autoCapitalize="characters"
