@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { screen } from '@testing-library/react-native';
+
+import { API_URL, launchApp, launchSignedInApp, press, readAppStorage } from './support/app.js';
+import { device } from './support/device.js';
+
+test('the token is kept in the secure store and not in app storage', async () => {
+  const { server } = await launchSignedInApp();
+
+  expect([...device.keychain.values()]).toContain(server.state.token);
+  expect(await readAppStorage()).not.toContain(server.state.token);
+});
+
+test('a token that survived a reinstall leads to Welcome without any request', async () => {
+  const app = await launchSignedInApp();
+  await AsyncStorage.clear();
+  app.server.requests.length = 0;
+  await app.restart();
+
+  expect(await screen.findByText('Sign in or join')).toBeOnTheScreen();
+  expect(app.server.requests).toEqual([]);
+  expect(device.keychain.size).toBe(0);
+});
+
+test('a revoked token wipes the secure store and the cached lists', async () => {
+  const app = await launchSignedInApp();
+  app.server.state.token = null;
+  await press('SIM', 'tab');
+
+  expect(await screen.findByText('Sign in or join')).toBeOnTheScreen();
+  expect(device.keychain.size).toBe(0);
+  expect(await AsyncStorage.getAllKeys()).toEqual(['language']);
+});
+
+test('the network check asks the Dochak server', async () => {
+  await launchApp();
+  expect(NetInfo.configure).toHaveBeenCalledWith(
+    expect.objectContaining({ reachabilityUrl: `${API_URL}/health` }),
+  );
+});
