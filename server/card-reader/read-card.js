@@ -1,45 +1,39 @@
-import { hasCardTitle } from './fields/card-kind.js';
 import { readCardNumber } from './fields/card-number.js';
-import { diagnoseUnreadCard } from './fields/hints.js';
+import { diagnoseMissingNumber } from './fields/hints.js';
 import { findNumberCandidates } from './fields/number-search.js';
-import { MIN_CONFIDENCE, readFields } from './fields/read-fields.js';
+import { readFields } from './fields/read-fields.js';
 import { decodePhoto } from './image/decode-photo.js';
-import { isBlurred } from './image/defects.js';
-import { isSameLine } from './image/geometry.js';
+import { isSameLine, reverseBox } from './image/geometry.js';
 
-const EMPTY_FIELDS = { fullName: null, idNumber: null, nationality: null, birthDate: null };
-
-/** The hint for a photo with no readable number, from the `lines` that were tried as one. */
-async function explainMissingNumber(context, lines) {
-  const fragment = lines.find(({ isFragment }) => isFragment);
-  const isFragmentOnCard = fragment && (await hasCardTitle(context, fragment.box));
-  const cardLine = isFragmentOnCard ? fragment : lines.find(({ isTitle }) => isTitle);
-  if (cardLine) return diagnoseUnreadCard(context.photo, cardLine.box);
-  return isBlurred(context.photo) ? 'blur' : 'no_card';
-}
+const EMPTY_RESULT = {
+  fullName: null,
+  idNumber: null,
+  nationality: null,
+  birthDate: null,
+  confidence: 0,
+  hint: null,
+};
+const MIN_NUMBER_CONFIDENCE = 0.8;
 
 /** Reads the front of a residence card. All four fields are null unless every one is certain. */
 export async function readCard(models, photoBuffer) {
   const context = { models, photo: await decodePhoto(photoBuffer) };
   const triedBoxes = [];
-  const lines = [];
+  const otherLines = [];
 
   for await (const box of findNumberCandidates(context)) {
     if (triedBoxes.some((triedBox) => isSameLine(triedBox, box))) continue;
     const number = await readCardNumber(context, box);
-    if (number.text && number.confidence >= MIN_CONFIDENCE) {
-      const outcome = await readFields(context, number);
-      if (outcome)
-        return {
-          ...(outcome.fields ?? EMPTY_FIELDS),
-          confidence: outcome.confidence,
-          hint: outcome.hint,
-        };
-      triedBoxes.push(box);
+    const isLegible = number.confidence >= MIN_NUMBER_CONFIDENCE;
+    triedBoxes.push(box);
+    if (isLegible) triedBoxes.push(reverseBox(box));
+
+    if (isLegible && number.birthDate) {
+      const result = await readFields(context, number);
+      if (result) return { ...EMPTY_RESULT, ...result };
     } else {
-      lines.push(number);
-      if (!number.isFragment) triedBoxes.push(box);
+      otherLines.push(number);
     }
   }
-  return { ...EMPTY_FIELDS, confidence: 0, hint: await explainMissingNumber(context, lines) };
+  return { ...EMPTY_RESULT, hint: diagnoseMissingNumber(context.photo, otherLines) };
 }

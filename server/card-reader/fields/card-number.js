@@ -1,11 +1,8 @@
-import { containsCardTitle } from './card-kind.js';
 import { getBirthDateFromCardNumber } from '../../../domain/identity.js';
 import { confirmReading } from '../ocr/consensus.js';
 import {
-  NAME_ALPHABET,
   NUMBER_ALPHABET,
   decodeCharacters,
-  decodeText,
   getLowestProbability,
   joinSymbols,
 } from '../ocr/decode-text.js';
@@ -13,9 +10,9 @@ import { createLineStrip, getTextBox } from '../ocr/line-strip.js';
 import { recognizeText } from '../ocr/recognize-text.js';
 
 const NUMBER_PATTERN = /(\d{6})-(\d{7})|^(\d{6})(\d{7})$/;
-const FRAGMENT_PATTERN = /\d{4}-[5-8]\d{0,5}$|^\d{0,5}-[5-8]\d{6}/;
 const MIN_DIGIT_COUNT = 10;
-const NUMBER_LENGTH = '000000-0000000'.length;
+// Digits have fewer strokes than letters, so their count is underestimated.
+const MIN_LETTER_COUNT = 13;
 
 function parseNumber(steps) {
   const characters = decodeCharacters(steps, NUMBER_ALPHABET);
@@ -34,24 +31,22 @@ function parseNumber(steps) {
 }
 
 /**
- * Reads `box` as a registration number. `text` is null unless it is a foreigner's number;
- * `digitCount` then tells a fragment of a number from other text.
+ * Reads `box` as a registration number. `birthDate` is null unless it is a foreigner's number;
+ * `steps` tell what else the line says.
  */
 export async function readCardNumber({ models, photo }, box) {
-  const strip = { ...createLineStrip(photo, box), minLetterCount: NUMBER_LENGTH };
+  const strip = { ...createLineStrip(photo, box), minLetterCount: MIN_LETTER_COUNT };
   const steps = await recognizeText(models, strip);
   const firstReading = parseNumber(steps);
   const { text, confidence, span } =
     firstReading.digitCount >= MIN_DIGIT_COUNT
       ? await confirmReading(models, strip, firstReading, parseNumber)
       : firstReading;
-  const birthDate = text && getBirthDateFromCardNumber(text);
   return {
-    text: birthDate ? text : null,
-    birthDate,
+    text,
+    birthDate: text && getBirthDateFromCardNumber(text),
     confidence,
-    isFragment: Boolean(birthDate) || FRAGMENT_PATTERN.test(decodeText(steps, NUMBER_ALPHABET)),
-    isTitle: containsCardTitle(decodeText(steps, NAME_ALPHABET)),
     box: getTextBox(strip, span),
+    steps,
   };
 }

@@ -15,7 +15,7 @@ const HAIRLINE_INK = 0.27;
 const MAX_STEM_WIDTH = 0.36 * CAP_HEIGHT;
 const MAX_SERIF_WIDTH = 0.6 * CAP_HEIGHT;
 const MAX_ASYMMETRY = 0.09 * CAP_HEIGHT;
-const RESTORED_CHARACTER = { symbol: 'I', probability: 0.9, spaceProbability: 0.03 };
+const RESTORED_CHARACTER = { symbol: 'I', probability: 0.94, spaceProbability: 0.03 };
 // How far from its glyph the model may position a character, in strip pixels.
 const POSITION_TOLERANCE = 5;
 const UNREAD_DISTANCE = 12;

@@ -1,6 +1,10 @@
-import { isNearPhotoEdge, measureSpot } from '../image/defects.js';
+import { containsCardTitle } from './card-kind.js';
+import { matchCountry } from './country.js';
+import { isBlurred, isNearPhotoEdge, measureSpot } from '../image/defects.js';
 import { translateBox } from '../image/geometry.js';
+import { NAME_ALPHABET, NUMBER_ALPHABET, decodeText } from '../ocr/decode-text.js';
 
+const NUMBER_FRAGMENT_PATTERN = /^\d\d[01]\d([0-3]\d?(-([5-8]\d{0,5})?)?)?$|^\d{0,5}-[5-8]\d{6}$/;
 // In line heights.
 const WORD_SPACE_MARGIN = 1.2;
 const NUMBER_MARGIN = 0.2;
@@ -9,6 +13,7 @@ const SPOT_WIDTH = 0.6;
 // Gray levels.
 const SATURATED_BACKGROUND = 254;
 const UNSATURATED_BACKGROUND = 236;
+const UNFADED_INK = 95;
 const FADED_INK = 140;
 const INVISIBLE_INK = 243;
 
@@ -33,15 +38,16 @@ function isBesideGlare({ background, darkest }) {
 /** Whether the ink, fading as it does toward `outerSpot`, would be invisible a word space further. */
 function isFadingOut(innerSpot, outerSpot) {
   const extrapolatedInk = outerSpot.darkest + 1.3 * (outerSpot.darkest - innerSpot.darkest);
-  // A white spot beside a normal background has a hard edge, where ink vanishes without fading.
-  return extrapolatedInk >= INVISIBLE_INK || outerSpot.background < UNSATURATED_BACKGROUND;
+  // A white spot this near to unaffected letters has a hard edge, where ink vanishes without fading.
+  const hasHardEdge = innerSpot.darkest < UNFADED_INK && innerSpot.background < INVISIBLE_INK;
+  return extrapolatedInk >= INVISIBLE_INK || hasHardEdge;
 }
 
 function hasGlareOnLine(photo, textBox) {
   const length = textBox.width / textBox.height;
   const measure = (x, y) => measureSpotAt(photo, textBox, x, y);
   const hasHiddenEnd = (endX, direction) =>
-    [1, 2].some((step) => isBurntOut(measure(endX + direction * step * SPOT_WIDTH))) &&
+    [1, 2, 3, 4].some((step) => isBurntOut(measure(endX + direction * step * SPOT_WIDTH))) &&
     isFadingOut(
       measure(endX - 2.5 * direction * SPOT_WIDTH),
       measure(endX - 0.5 * direction * SPOT_WIDTH),
@@ -93,4 +99,19 @@ export function diagnoseUnreadCard(photo, lineBox) {
     Math.max(...backgrounds) >= SATURATED_BACKGROUND &&
     Math.min(...backgrounds) < UNSATURATED_BACKGROUND;
   return hasGlare ? 'glare' : 'blur';
+}
+
+/** The hint for a photo with no readable number, from the `lines` that were tried as one. */
+export function diagnoseMissingNumber(photo, lines) {
+  const findLine = (alphabet, predicate) =>
+    lines.find(({ steps }) => predicate(decodeText(steps, alphabet)));
+  const isAtEdge = ({ box }) => isNearPhotoEdge(photo, box, WORD_SPACE_MARGIN);
+  const title = findLine(NAME_ALPHABET, containsCardTitle);
+  const fragment = findLine(NUMBER_ALPHABET, (text) => NUMBER_FRAGMENT_PATTERN.test(text));
+  const country = findLine(NAME_ALPHABET, matchCountry);
+
+  if (fragment && isAtEdge(fragment)) return 'cut_off';
+  if ((title || country) && lines.some(isAtEdge)) return 'cut_off';
+  if (title) return diagnoseUnreadCard(photo, (fragment ?? title).box);
+  return isBlurred(photo) ? 'blur' : 'no_card';
 }

@@ -6,16 +6,17 @@ import { detectText } from '../ocr/detect-text.js';
 import { addLeading } from '../ocr/line-strip.js';
 
 const MAX_COARSE_SIDE_LENGTH = 1150;
-const PATTERN_CANDIDATE_COUNT = 4;
+const PATTERN_CANDIDATE_COUNT = 5;
 // Where the binarization threshold lies between ink (0) and background (1). A high one keeps thin
 // strokes whole at low resolution; a low one keeps blurred digits apart.
 const PATTERN_PASSES = [
   { levelOffset: 0, thresholdPosition: 0.58 },
   { levelOffset: 0, thresholdPosition: 0.42 },
   { levelOffset: -1, thresholdPosition: 0.58 },
+  { levelOffset: -1, thresholdPosition: 0.42 },
 ];
 const DETECTOR_PIXEL_COUNTS = [220_000, 600_000];
-const DETECTOR_CANDIDATE_COUNT = 7;
+const DETECTOR_CANDIDATE_COUNT = 8;
 
 /** Yields the boxes that may hold the number, from the cheapest search to the most thorough. */
 export async function* findNumberCandidates(context) {

@@ -6,7 +6,7 @@ import { readRows } from './read-rows.js';
 import { findMissedNameRow, isLeftAligned, scanRowStarts, sortRows } from './scan-rows.js';
 import { getTextBox } from '../ocr/line-strip.js';
 
-export const MIN_CONFIDENCE = 0.75;
+const MIN_CONFIDENCE = 0.75;
 
 function getNameBoxes({ nameRows }) {
   return nameRows.map(({ strip }) => getTextBox(strip));
@@ -31,9 +31,8 @@ async function* readColumns(context, numberBox) {
 }
 
 /**
- * Reads the rows under `number`. Returns null if they are not on a residence card.
- *
- * @returns {Promise<{ fields?: object, confidence: number, hint: string | null } | null>}
+ * Reads the rows under `number`. Returns the fields, or a hint if they are uncertain, or null if
+ * the number is not on a residence card.
  */
 export async function readFields(context, number) {
   const { models, photo } = context;
@@ -55,13 +54,13 @@ export async function readFields(context, number) {
     const name = await readName(models, nameRows);
     const confidence = Math.min(1, number.confidence, country.confidence, name.confidence);
     if (confidence >= MIN_CONFIDENCE) {
-      const fields = {
+      return {
         fullName: name.text,
         idNumber: number.text,
         nationality: country.text,
         birthDate: number.birthDate,
+        confidence,
       };
-      return { fields, confidence, hint: null };
     }
     bestConfidence = Math.max(bestConfidence, confidence);
   }

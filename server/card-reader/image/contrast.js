@@ -75,19 +75,21 @@ export function binarizeRaster(raster, thresholdPosition) {
     0.2,
   );
   const minContrast = Math.max(MIN_THRESHOLD_CONTRAST, 1.5 * noiseContrast);
+  const thresholds = contrasts.map((contrast, index) =>
+    contrast < minContrast ? 0 : minima[index] + thresholdPosition * contrast,
+  );
 
   const mask = new Uint8Array(width * height);
-  contrasts.forEach((contrast, cellIndex) => {
-    if (contrast < minContrast) return;
-    const threshold = minima[cellIndex] + thresholdPosition * contrast;
-    const left = (cellIndex % columnCount) * THRESHOLD_CELL_SIZE;
-    const top = Math.floor(cellIndex / columnCount) * THRESHOLD_CELL_SIZE;
-    const right = Math.min(width, left + THRESHOLD_CELL_SIZE);
-    const bottom = Math.min(height, top + THRESHOLD_CELL_SIZE);
-    for (let y = top; y < bottom; y++) {
-      for (let x = left; x < right; x++)
-        mask[y * width + x] = pixels[y * width + x] < threshold ? 1 : 0;
+  for (let y = 0; y < height; y++) {
+    const firstCell = Math.floor(y / THRESHOLD_CELL_SIZE) * columnCount;
+    for (let column = 0; column < columnCount; column++) {
+      const threshold = thresholds[firstCell + column];
+      if (threshold === 0) continue;
+      const end = y * width + Math.min(width, (column + 1) * THRESHOLD_CELL_SIZE);
+      for (let index = y * width + column * THRESHOLD_CELL_SIZE; index < end; index++) {
+        if (pixels[index] < threshold) mask[index] = 1;
+      }
     }
-  });
+  }
   return mask;
 }

@@ -25,7 +25,9 @@ export function combineReadings(readings) {
 export async function confirmReading(models, strip, firstReading, parseSteps) {
   const readings = [firstReading];
   for (const view of CONFIRMATION_VIEWS) {
-    if (combineReadings(readings).confidence >= CONCLUSIVE_CONFIDENCE) break;
+    const { confidence } = combineReadings(readings);
+    const isIllegible = confidence === 0 && readings.length > 1;
+    if (confidence >= CONCLUSIVE_CONFIDENCE || isIllegible) break;
     readings.push(parseSteps(await recognizeText(models, strip, view)));
   }
   return combineReadings(readings);

@@ -9,6 +9,7 @@
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 const BRACKETS = { '(': '(（[【', ')': ')）]】' };
 const HYPHEN = { '-': '-—一－~' };
+const APOSTROPHE = { "'": "'’" };
 const MIN_PROBABILITY = 0.1;
 
 const mapToSelf = (symbols) => Object.fromEntries([...symbols].map((symbol) => [symbol, symbol]));
@@ -17,35 +18,54 @@ const CASELESS_LETTERS = Object.fromEntries(
   LETTERS.map((letter) => [letter, letter + letter.toLowerCase()]),
 );
 
-// An alphabet maps each output symbol to the model classes whose probabilities count for it.
-export const NUMBER_ALPHABET = { ...DIGITS, ...HYPHEN, 0: '0Oo', 1: '1Il' };
-export const NAME_ALPHABET = {
+/** The classes of the recognizer that the alphabets use. The first is the CTC blank. */
+export const MODEL_CLASSES = [
+  '',
+  ' ',
+  ...Object.values({ ...CASELESS_LETTERS, ...DIGITS, ...BRACKETS, ...HYPHEN, ...APOSTROPHE }).join(
+    '',
+  ),
+];
+const BLANK_INDEX = MODEL_CLASSES.indexOf('');
+const SPACE_INDEX = MODEL_CLASSES.indexOf(' ');
+
+/** An alphabet maps each output symbol to the model classes whose probabilities count for it. */
+function createAlphabet(classesBySymbol) {
+  return new Map(
+    Object.entries(classesBySymbol).map(([symbol, classes]) => [
+      symbol,
+      [...classes].map((modelClass) => MODEL_CLASSES.indexOf(modelClass)),
+    ]),
+  );
+}
+
+export const NUMBER_ALPHABET = createAlphabet({ ...DIGITS, ...HYPHEN, 0: '0Oo', 1: '1Il' });
+export const NAME_ALPHABET = createAlphabet({
   ...CASELESS_LETTERS,
   ...BRACKETS,
   ...HYPHEN,
-  "'": "'’",
+  ...APOSTROPHE,
   I: 'Ii1l',
   L: 'L',
   O: 'Oo0',
-};
-export const MIXED_ALPHABET = {
+});
+export const MIXED_ALPHABET = createAlphabet({
   ...mapToSelf(Object.values(CASELESS_LETTERS).join('')),
   ...DIGITS,
   ...BRACKETS,
   ...HYPHEN,
-  '/': '/',
-};
+});
 
 export function getSymbolProbability(step, alphabet, symbol) {
   let probability = 0;
-  for (const modelClass of alphabet[symbol]) probability += step.getProbability(modelClass);
+  for (const classIndex of alphabet.get(symbol)) probability += step.probabilities[classIndex];
   return probability;
 }
 
 function findBestSymbol(step, alphabet) {
-  const blankProbability = step.getProbability('') + step.getProbability(' ');
+  const blankProbability = step.probabilities[BLANK_INDEX] + step.probabilities[SPACE_INDEX];
   let best = { symbol: '', probability: Math.max(blankProbability, MIN_PROBABILITY) };
-  for (const symbol in alphabet) {
+  for (const symbol of alphabet.keys()) {
     const probability = getSymbolProbability(step, alphabet, symbol);
     if (probability > best.probability) best = { symbol, probability };
   }
@@ -65,7 +85,7 @@ export function decodeCharacters(steps, alphabet) {
   for (const step of steps) {
     const { symbol, probability } = findBestSymbol(step, alphabet);
     if (symbol === '') {
-      spaceProbability = Math.max(spaceProbability, step.getProbability(' '));
+      spaceProbability = Math.max(spaceProbability, step.probabilities[SPACE_INDEX]);
     } else if (symbol === previousSymbol) {
       const character = characters.at(-1);
       character.probability = Math.max(character.probability, probability);

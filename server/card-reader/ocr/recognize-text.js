@@ -45,8 +45,8 @@ function sharpenInk(ink) {
 /**
  * Runs the recognizer on the text of a line strip.
  *
- * @returns {Promise<{ x: number, getProbability: (symbol: string) => number }[]>} The CTC time
- *   steps, each with its position in the strip.
+ * @returns {Promise<{ x: number, probabilities: Float32Array }[]>} The CTC time steps, each with
+ *   its position in the strip and the probabilities of `MODEL_CLASSES`.
  */
 export async function recognizeText(models, strip, view = FAST_VIEW) {
   const { letterWidth, inputHeight, capHeight, isSharpened } = view;
@@ -69,6 +69,6 @@ export async function recognizeText(models, strip, view = FAST_VIEW) {
   const classCount = dims[2];
   return Array.from({ length: stepCount }, (_, stepIndex) => ({
     x: region.left + ((stepIndex + 0.5) * regionWidth) / stepCount,
-    getProbability: (symbol) => data[stepIndex * classCount + models.classIndexes.get(symbol)],
+    probabilities: data.subarray(stepIndex * classCount, (stepIndex + 1) * classCount),
   }));
 }
