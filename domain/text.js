@@ -1,9 +1,15 @@
 const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]|\p{Cs}/gu;
+const LONG_MARK_RUNS = /([\p{M}\uff9e\uff9f]{30})[\p{M}\uff9e\uff9f]+/gu;
 const DASHES = /[\p{Pd}\u2212\u30fc\u1173]/gu;
+
+/** Normalization takes quadratic time in a run of combining marks, so runs are cut at 30. */
+function normalizeUnicode(text, form) {
+  return text.replace(CONTROL_CHARACTERS, '').replace(LONG_MARK_RUNS, '$1').normalize(form);
+}
 
 /** Normalizes free text to NFC. NFKC is unsuitable here because it rewrites jamo such as ㅋㅋ. */
 export function normalizeText(text) {
-  const normalized = text.replace(CONTROL_CHARACTERS, '').normalize('NFC').trim();
+  const normalized = normalizeUnicode(text, 'NFC').trim();
   return /^[\s\p{Cf}\u3164]*$/u.test(normalized) ? '' : normalized;
 }
 
@@ -13,7 +19,7 @@ export function normalizeLine(text) {
 
 /** Folds full-width characters and dash variants to ASCII, and removes invisible characters. */
 export function foldWidth(text) {
-  return normalizeLine(text.normalize('NFKC').replace(/\p{Cf}/gu, '')).replace(DASHES, '-');
+  return normalizeLine(normalizeUnicode(text, 'NFKC').replace(/\p{Cf}/gu, '')).replace(DASHES, '-');
 }
 
 /** Reduces a typed code or document number to upper-case letters and digits. */
