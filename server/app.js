@@ -10,10 +10,10 @@ import { RequestLogController } from './http/request-log.js';
 import { registerWebApp } from './http/web-app.js';
 
 const BODY_MAX_BYTES = 256 * 1024;
+const COMPRESSION_MIN_BYTES = 4096;
 const REQUEST_TIMEOUT_MS = 120_000;
 
 async function registerPages(app, { services, db, settings, getNow }) {
-  await app.register(fastifyCompress, { globalDecompression: false });
   app.get('/', { exposeHeadRoute: true }, (request, reply) => reply.redirect('/app/'));
   await app.register(registerWebApp, { prefix: '/app', settings });
   await app.register(registerMapPage, { settings });
@@ -36,6 +36,10 @@ export async function buildApp({ services, db, settings, getNow, logger, realtim
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(sendNotFound);
 
+  await app.register(fastifyCompress, {
+    globalDecompression: false,
+    threshold: COMPRESSION_MIN_BYTES,
+  });
   await app.register(registerApi, { services, settings });
   await app.register(registerPages, { services, db, settings, getNow });
 

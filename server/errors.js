@@ -1,6 +1,8 @@
 import { ERROR_STATUS_BY_CODE } from '../domain/errors.js';
 import { convertIssueToViolation } from '../domain/validation.js';
 
+const MAX_VIOLATIONS = 50;
+
 /** An expected refusal, which the client receives as a localized `{ code, message, fields? }`. */
 export class AppError extends Error {
   name = 'AppError';
@@ -42,5 +44,6 @@ export function assertNoViolations(violations) {
 export function parseInput(schema, input) {
   const result = schema.safeParse(input, { reportInput: true });
   if (result.success) return result.data;
-  throw new AppError('invalid', { violations: result.error.issues.map(convertIssueToViolation) });
+  const violations = result.error.issues.slice(0, MAX_VIOLATIONS).map(convertIssueToViolation);
+  throw new AppError('invalid', { violations });
 }

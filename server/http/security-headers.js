@@ -23,6 +23,10 @@ export function addSecurityHeaders(app, settings, { directives, ...options } = {
     strictTransportSecurity: settings.isHttps,
     crossOriginOpenerPolicy: settings.isHttps,
     originAgentCluster: settings.isHttps,
+    // These mattered only to Internet Explorer and Flash.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
     ...options,
   });
   app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, done));

@@ -38,7 +38,8 @@ export function createSignInCodes({ db, keys, getNow }) {
 
     const failedAttemptCount = rows.reduce((sum, row) => sum + row.failedAttemptCount, 0);
     if (failedAttemptCount >= MAX_FAILED_ATTEMPTS_PER_DAY) {
-      throw new AppError('rate_limited', { messageKey: 'too_many_wrong_codes' });
+      const retryAfterMs = DAY_MS - getAgeMs(rows.findLast((row) => row.failedAttemptCount > 0));
+      throw new AppError('rate_limited', { messageKey: 'too_many_wrong_codes', retryAfterMs });
     }
     return rows;
   }

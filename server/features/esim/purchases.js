@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { TimeoutError } from 'p-timeout';
 
 import { MINUTE_MS } from '../../../domain/dates.js';
 import { UNSETTLED_ESIM_STATES } from '../../../domain/esim.js';
@@ -44,7 +43,7 @@ export function createEsimPurchases({ db, providers, ledger, notices, getNow, lo
     try {
       return await providers.esim.provision(packageId, { key: `provision-${id}` });
     } catch (error) {
-      if (error instanceof TimeoutError) throw error;
+      if (error?.name === 'TimeoutError') throw error;
       logger.error({ err: error, orderId: id }, 'eSIM provisioning failed');
       return null;
     }
