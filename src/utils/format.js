@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AREA_BY_ID } from '../../domain/areas.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/dates.js';
-import { MB_PER_GB } from '../../domain/esim.js';
 import { COUNTRY_NAMES, LANGUAGE_DETAILS } from '../locales/index.js';
 
 const DAY = { day: 'numeric', month: 'short' };
@@ -43,12 +42,6 @@ export function createFormatters(language, t) {
     return formatTimestamp(timestamp, 'year');
   }
 
-  /** Rounds down, so that the app never shows more data than is left. */
-  function formatDataSize(sizeMb) {
-    if (sizeMb < MB_PER_GB) return `${formatNumber(Math.floor(sizeMb))} MB`;
-    return formatGigabytes(Math.floor((sizeMb * 10) / MB_PER_GB) / 10);
-  }
-
   function formatFullArea(areaId) {
     const { names, isInSeoul } = AREA_BY_ID[areaId];
     return isInSeoul ? t('areas.seoulDistrict', { district: names[language] }) : names[language];
@@ -60,7 +53,6 @@ export function createFormatters(language, t) {
     formatDate,
     formatAge,
     formatGigabytes,
-    formatDataSize,
     formatFullArea,
     formatMoney: (amountKrw) => `₩${formatNumber(amountKrw)}`,
     formatArea: (areaId) => AREA_BY_ID[areaId].names[language],

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { HOUR_MS } from '../../domain/dates.js';
 import { createI18n } from '../../src/locales/index.js';
+import { formatDataSize } from '../../src/screens/esim/data-size.js';
 import { createFormatters } from '../../src/utils/format.js';
 
 const i18n = createI18n();
@@ -19,11 +20,11 @@ test('a date follows the order of the language', () => {
 });
 
 test('a data size is rounded down', () => {
-  assert.equal(getFormatters('en').formatDataSize(5119), '4.9 GB');
+  assert.equal(formatDataSize(5119, getFormatters('en')), '4.9 GB');
 });
 
 test('a data size under 1,024 MB stays in megabytes', () => {
-  assert.equal(getFormatters('en').formatDataSize(1023), '1,023 MB');
+  assert.equal(formatDataSize(1023, getFormatters('en')), '1,023 MB');
 });
 
 test('an age uses the plural rules of the language', (context) => {

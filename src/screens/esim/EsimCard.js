@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { formatDataSize } from './data-size.js';
 import { EsimStateTag } from './EsimStateTag.js';
 import { PackageSummary } from './PackageSummary.js';
 import { DAY_MS } from '../../../domain/dates.js';
@@ -18,9 +19,13 @@ import { colors, tones } from '../../styles/index.js';
 import { useFormatters } from '../../utils/format.js';
 import { useNow } from '../../utils/use-now.js';
 
+function DataSize({ sizeMb }) {
+  return formatDataSize(sizeMb, useFormatters());
+}
+
 function UsageBar({ order }) {
   const { t } = useTranslation();
-  const { formatDataSize, formatTimestamp } = useFormatters();
+  const { formatTimestamp } = useFormatters();
   const now = useNow();
   const { usedPercent } = calculateUsage(order);
   const isExpired = order.state === 'expired';
@@ -38,7 +43,7 @@ function UsageBar({ order }) {
           {label}
         </Text>
         <MutedText>
-          {formatDataSize(order.usedMb)} / {formatDataSize(order.totalMb)}
+          <DataSize sizeMb={order.usedMb} /> / <DataSize sizeMb={order.totalMb} />
         </MutedText>
       </Row>
       {!isExpired && isUsageStale(order, now) && (
@@ -52,7 +57,7 @@ function UsageBar({ order }) {
 
 function ActiveTicket({ order }) {
   const { t } = useTranslation();
-  const { formatDataSize, formatTimestamp } = useFormatters();
+  const { formatTimestamp } = useFormatters();
   const remainingDayCount = Math.ceil((Date.parse(order.expiresAt) - useNow()) / DAY_MS);
   const stateTag = <EsimStateTag state="active" tone={tones.surface} />;
 
@@ -68,7 +73,7 @@ function ActiveTicket({ order }) {
       }
     >
       <Text variant="display">
-        {formatDataSize(calculateUsage(order).remainingMb)}{' '}
+        <DataSize sizeMb={calculateUsage(order).remainingMb} />{' '}
         <Paragraph>{t('esim.remaining')}</Paragraph>
       </Text>
       <UsageBar order={order} />
