@@ -17,9 +17,13 @@ const UNAMBIGUOUS_TEXTS = {
     'FREE FRIDGE, PICK UP TODAY',
     'My name is Nguyễn Thị Hương and I can start tomorrow',
     'Thank you',
+    'hello',
+    'Can I come at ten?',
   ],
   vi: [
     'can tim phong 신촌',
+    'cam on',
+    'ok anh',
     'Bán tủ lạnh Samsung',
     'em muon xin viec lam them',
     'Cảm ơn',

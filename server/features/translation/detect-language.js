@@ -1,7 +1,4 @@
-import { eld } from 'eld/medium';
-
-const LATIN_LANGUAGES = ['en', 'vi'];
-eld.setLanguageSubset(LATIN_LANGUAGES);
+import { removeDiacritics } from '../../../domain/text.js';
 
 const ADDRESSES = /https?:\/\/\S+|[\w.+-]{1,64}@[\w.-]+/g;
 const HANGUL = /\p{Script=Hangul}/gu;
@@ -9,6 +6,13 @@ const HAN = /\p{Script=Han}/gu;
 const KANA = /[\p{Script=Hiragana}\p{Script=Katakana}]/gu;
 const LATIN_WORDS = /\p{Script=Latin}+/gu;
 const VIETNAMESE_LETTER = /[ăđĩơũư\u1ea0-\u1ef9]/i;
+
+// Every Vietnamese word is written as one syllable of a fixed shape, which few English words have.
+// That holds without accents too. The common English words that fit are evidence for neither.
+const VIETNAMESE_SYLLABLE =
+  /^(?:ngh?|[cgknpt]h|gi|qu|tr|[bcdghklmnprstvx])?(?:(?:[aeiou]|[iuy]e|o[ae]|u[aoy]|uye)(?:ch|n[gh]|[cmnpt])?|y|a[iouy]|e[ou]|i[au]|[ou]i|[iy]eu|oa[iy]|u(?:ay|o[iu]|u|ya))$/i;
+const SHARED_WORD =
+  /^(?:[a-z]|a[mnt]|be|but|by|can|day|do|get|got?|h[ei]|i[nt]|let|long|may|m[ey]|not?|o[kn]|pay|sat|so|sun|tha[nt]|the[mn]?|to|up)$/i;
 
 // Common characters that only one of the two languages writes.
 const CHINESE_ONLY = /[们們这這吗嗎呢吧你您么麼个请谢说没卖买间钱东车门问时还过给对找很为电话]/;
@@ -21,20 +25,18 @@ const HAN_OR_KANA_PER_WORD = 1.7;
 const CAPITALIZED_WORD_WEIGHT = 0.25;
 
 const MIN_KANA_SHARE = 0.15;
-const MIN_VIETNAMESE_WORD_SHARE = 0.35;
-const MIN_SAMPLE_WORDS = 3;
+const MIN_LATIN_MARGIN = 0.15;
 
 function countMatches(text, pattern) {
   return text.match(pattern)?.length ?? 0;
 }
 
-function isLowerCase(word) {
-  return word === word.toLowerCase();
+function sumBy(items, getValue) {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
-function weighLatinWords(words) {
-  const getWeight = (word) => (isLowerCase(word) ? 1 : CAPITALIZED_WORD_WEIGHT);
-  return words.reduce((sum, word) => sum + getWeight(word), 0);
+function weighLatinWord(word) {
+  return word === word.toLowerCase() ? 1 : CAPITALIZED_WORD_WEIGHT;
 }
 
 function detectHanLanguage(text, authorLanguage) {
@@ -44,16 +46,19 @@ function detectHanLanguage(text, authorLanguage) {
   return kanaCount > 0 || JAPANESE_ONLY.test(text) || authorLanguage === 'ja' ? 'ja' : 'zh';
 }
 
-function detectLatinLanguage(words, authorLanguage) {
-  const vietnameseWords = words.filter((word) => VIETNAMESE_LETTER.test(word));
-  const vietnameseShare = weighLatinWords(vietnameseWords) / weighLatinWords(words);
-  if (vietnameseShare >= MIN_VIETNAMESE_WORD_SHARE) return 'vi';
+/** Positive for Vietnamese and negative for English. A shape alone is the weaker evidence. */
+function scoreLatinWord(word) {
+  if (SHARED_WORD.test(word)) return 0;
+  if (VIETNAMESE_LETTER.test(word)) return 3;
+  return VIETNAMESE_SYLLABLE.test(removeDiacritics(word)) ? 2 : -3;
+}
 
-  const lowerCaseWords = words.filter(isLowerCase);
-  const sample = lowerCaseWords.length >= MIN_SAMPLE_WORDS ? lowerCaseWords : words;
-  const result = eld.detect(sample.join(' '));
-  if (!result.isReliable() && LATIN_LANGUAGES.includes(authorLanguage)) return authorLanguage;
-  return result.language || 'en';
+function detectLatinLanguage(words, authorLanguage) {
+  const scores = words.map((word) => scoreLatinWord(word) * weighLatinWord(word));
+  const balance = sumBy(scores, (score) => score);
+  const isInDoubt = Math.abs(balance) <= MIN_LATIN_MARGIN * sumBy(scores, Math.abs);
+  const isVietnamese = isInDoubt ? authorLanguage === 'vi' : balance > 0;
+  return isVietnamese ? 'vi' : 'en';
 }
 
 /** Detects which of our languages `texts` are in. `authorLanguage` decides only when in doubt. */
@@ -63,7 +68,7 @@ export function detectLanguage(texts, authorLanguage) {
 
   const hangulWeight = countMatches(text, HANGUL) / HANGUL_PER_WORD;
   const hanWeight = (countMatches(text, HAN) + countMatches(text, KANA)) / HAN_OR_KANA_PER_WORD;
-  const maxWeight = Math.max(hangulWeight, hanWeight, weighLatinWords(latinWords));
+  const maxWeight = Math.max(hangulWeight, hanWeight, sumBy(latinWords, weighLatinWord));
 
   if (maxWeight === 0) return authorLanguage;
   if (maxWeight === hangulWeight) return 'ko';
