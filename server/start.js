@@ -9,7 +9,7 @@ import { createRealtime } from './realtime.js';
 import { createServices, listSweeps } from './services.js';
 import { startSweeper } from './sweeper.js';
 import { DEFAULT_TIMINGS } from './timings.js';
-import { startWorker } from './worker.js';
+import { createWorker } from './worker.js';
 
 /**
  * Migrates the database, starts the background work and listens. Only `settings` is required.
@@ -56,11 +56,11 @@ export async function startServer({
     const services = createServices({ ...context, pool, providers, mailer, cardReader });
     cleanups.push(() => services.translationCache.close());
 
-    const worker = await startWorker({ pool, taskList: services.notices.tasks, timings, logger });
+    const worker = createWorker({ db, pool, taskList: services.notices.tasks, timings, logger });
     cleanups.push(() => worker.stop());
 
     await services.settlement.resetBackoff();
-    const sweeps = listSweeps(services);
+    const sweeps = { ...listSweeps(services), worker: worker.recover };
     const sweeper = startSweeper({ sweeps, intervalMs: timings.sweepIntervalMs, logger });
     cleanups.push(() => Promise.all([services.settlement.close(), sweeper.stop()]));
 

@@ -3,14 +3,14 @@ import { test } from 'node:test';
 
 import { sql } from 'kysely';
 
-import { setUpServer, waitForMail } from './fixture.js';
+import { holdCalls, setUpServer, waitForMail } from './fixture.js';
 import { runTransaction } from '../../server/db/transaction.js';
 import { createMember, createOperator } from '../support/accounts.js';
 import { advanceSimApplication, createSimApplication } from '../support/records.js';
 import { connectSocket } from '../support/sockets.js';
 import { waitUntil } from '../support/wait.js';
 
-const server = await setUpServer({ timings: { jobPollIntervalMs: 100 } });
+const server = await setUpServer({ timings: { jobPollIntervalMs: 100, sweepIntervalMs: 500 } });
 const { db, services } = server;
 const operator = await createOperator(server);
 
@@ -64,4 +64,20 @@ test('a transaction that rolls back sends nothing', async () => {
   await waitForMail(server, member, /is approved/);
   assert.equal((await connection.waitForEvent('notice')).type, 'sim_approved');
   assert.ok(!server.mailer.getMailsTo(member.email).some(({ subject }) => /Premium/.test(subject)));
+});
+
+test('mail resumes after the database was lost in the middle of a job', async (context) => {
+  const member = await createMember(server);
+  const notify = (type) => runTransaction(db, (trx) => services.notices.send(trx, member.id, type));
+  const { waitForCall, release } = holdCalls(context, server.mailer, 'send');
+  await notify('sim_approved');
+  await waitForCall();
+
+  await server.database.cutConnections();
+  release();
+  await waitUntil(() => server.logLines.some((line) => line.includes('Runner stopping')));
+  await server.database.allowConnections();
+
+  await notify('sim_activated');
+  await waitForMail(server, member, /Premium/);
 });
