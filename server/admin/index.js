@@ -50,7 +50,7 @@ export async function registerAdmin(app, { services, db, settings, getNow }) {
     cookieOpts: { ...cookieOptions, signed: true },
     getToken: (request) => request.body?._csrf,
   });
-  await addRendering(app, { db, getNow });
+  addRendering(app, { db, getNow });
 
   await app.register(registerAssets);
   await app.register(registerPages, { services, db, getNow });

@@ -1,6 +1,5 @@
 import path from 'node:path';
 
-import fastifyView from '@fastify/view';
 import { Eta } from 'eta';
 
 import { selectLanguage } from '../../domain/languages.js';
@@ -12,6 +11,22 @@ import { VIEW_HELPERS_BY_LANGUAGE } from './view-helpers.js';
 
 const LANGUAGE_COOKIE = 'admin_language';
 const LANGUAGE_COOKIE_MAX_AGE_SECONDS = 365 * 24 * 3600;
+
+const templates = new Eta({
+  views: path.join(import.meta.dirname, 'views'),
+  cache: true,
+  functionHeader: `const { ${Object.keys(VIEW_HELPERS_BY_LANGUAGE.en)} } = it;`,
+});
+
+function sendTemplate(reply, template, data) {
+  const { language } = reply.request;
+  const html = templates.render(template, {
+    ...VIEW_HELPERS_BY_LANGUAGE[language],
+    language,
+    ...data,
+  });
+  return reply.header('cache-control', 'no-store').type('text/html; charset=utf-8').send(html);
+}
 
 /** The language button is a link with `?language=`, and a cookie remembers the choice. */
 function resolveLanguage(request, reply) {
@@ -26,26 +41,16 @@ function resolveLanguage(request, reply) {
 }
 
 function sendErrorPage(error, request, reply) {
-  const { language } = request;
-  const { statusCode, body } = describeError(error, language);
+  const { statusCode, body } = describeError(error, request.language);
   if (statusCode >= 500) request.log.error({ err: error }, 'Admin request failed');
-  return reply.code(statusCode).viewAsync('error', {
-    ...VIEW_HELPERS_BY_LANGUAGE[language],
-    language,
+  return sendTemplate(reply.code(statusCode), 'error', {
     message: body.message,
     isFormExpired: String(error.code).startsWith('FST_CSRF'),
   });
 }
 
 /** Adds `request.language`, `reply.renderPage` and the error pages. */
-export async function addRendering(app, { db, getNow }) {
-  const helperNames = Object.keys(VIEW_HELPERS_BY_LANGUAGE.en);
-  await app.register(fastifyView, {
-    engine: { eta: new Eta({ functionHeader: `const { ${helperNames} } = it;` }) },
-    root: path.join(import.meta.dirname, 'views'),
-    production: true,
-  });
-
+export function addRendering(app, { db, getNow }) {
   app.decorateRequest('language', 'en');
   app.decorateRequest('operator', null);
   app.addHook('onRequest', async (request, reply) => {
@@ -54,11 +59,9 @@ export async function addRendering(app, { db, getNow }) {
 
   /** A page that answers a POST gives `pageUrl`, the address at which GET shows the same page. */
   app.decorateReply('renderPage', async function renderPage(template, data) {
-    const { language, operator, query, url, routeOptions } = this.request;
+    const { operator, query, url, routeOptions } = this.request;
     const isNotice = Object.keys(ADMIN_MESSAGES.en.notices).includes(query.notice);
-    return this.header('cache-control', 'no-store').viewAsync(template, {
-      ...VIEW_HELPERS_BY_LANGUAGE[language],
-      language,
+    return sendTemplate(this, template, {
       operator,
       navigation: operator && (await loadNavigation({ db, now: getNow() })),
       csrfToken: this.generateCsrf(),

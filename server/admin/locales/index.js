@@ -15,5 +15,5 @@ await i18n.init({
 });
 
 export function getTranslator(language) {
-  return i18n.getFixedT(language);
+  return (key, variables = {}) => i18n.t(key, { lng: language, replace: variables });
 }
