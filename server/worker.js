@@ -18,6 +18,7 @@ const UNLOCK_ABANDONED_JOBS = sql`
 /** Runs queued jobs. `recover` must be called regularly, and its first call starts the work. */
 export function createWorker({ db, pool, taskList, timings, logger }) {
   let runner = null;
+  let isRunning = false;
 
   async function startRunner() {
     runner = await run({
@@ -33,14 +34,19 @@ export function createWorker({ db, pool, taskList, timings, logger }) {
         () => (level, message) => logger[LOG_LEVEL_BY_WORKER_LEVEL[level]](message),
       ),
     });
+    isRunning = true;
+    runner.events.once('pool:gracefulShutdown', () => (isRunning = false));
     runner.events.once('stop', () => (runner = null));
   }
 
   return {
-    /** A runner stops itself for good when it cannot store a job's outcome. */
+    /** A runner shuts down for good when it cannot store a job's outcome. */
     async recover() {
       await UNLOCK_ABANDONED_JOBS.execute(db);
-      if (!runner) await startRunner();
+      if (isRunning) return;
+      // Its own shutdown can hang before it reaches `stop`.
+      await runner?.stop();
+      await startRunner();
     },
 
     /** Waits for the jobs that are running. */

@@ -8,7 +8,7 @@ import { runTransaction } from '../../server/db/transaction.js';
 import { createMember, createOperator } from '../support/accounts.js';
 import { advanceSimApplication, createSimApplication } from '../support/records.js';
 import { connectSocket } from '../support/sockets.js';
-import { waitUntil } from '../support/wait.js';
+import { runInParallel, waitUntil } from '../support/wait.js';
 
 const server = await setUpServer({ timings: { jobPollIntervalMs: 100, sweepIntervalMs: 500 } });
 const { db, services } = server;
@@ -66,16 +66,16 @@ test('a transaction that rolls back sends nothing', async () => {
   assert.ok(!server.mailer.getMailsTo(member.email).some(({ subject }) => /Premium/.test(subject)));
 });
 
-test('mail resumes after the database was lost in the middle of a job', async (context) => {
+test('mail resumes after the database was lost in the middle of jobs', async (context) => {
   const member = await createMember(server);
   const notify = (type) => runTransaction(db, (trx) => services.notices.send(trx, member.id, type));
-  const { waitForCall, release } = holdCalls(context, server.mailer, 'send');
-  await notify('sim_approved');
-  await waitForCall();
+  const { mock, release } = holdCalls(context, server.mailer, 'send');
+  await runInParallel(3, () => notify('sim_approved'));
+  await waitUntil(() => mock.callCount() === 3);
 
   await server.database.cutConnections();
   release();
-  await waitUntil(() => server.logLines.some((line) => line.includes('Runner stopping')));
+  await waitUntil(() => server.logLines.some((line) => line.includes('Failed to fail jobs')));
   await server.database.allowConnections();
 
   await notify('sim_activated');
