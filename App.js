@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppFrame } from './src/components/AppFrame.js';
 import { ErrorBoundary } from './src/components/ErrorBoundary.js';
+import { SheetProvider } from './src/components/SheetProvider.js';
 import { Toasts } from './src/components/Toasts.js';
 import { AuthProvider } from './src/contexts/auth.js';
 import { LanguageProvider } from './src/contexts/language.js';
@@ -23,9 +23,9 @@ export function App({ services }) {
                 <NetworkProvider>
                   <AuthProvider>
                     <QueryProvider>
-                      <BottomSheetModalProvider>
+                      <SheetProvider>
                         <RootNavigator />
-                      </BottomSheetModalProvider>
+                      </SheetProvider>
                     </QueryProvider>
                   </AuthProvider>
                 </NetworkProvider>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button.js';
-import { ErrorNote } from './Note.js';
+import { MutationError } from './MutationError.js';
 import { Sheet } from './Sheet.js';
 import { tones } from '../styles/index.js';
 
@@ -25,7 +25,7 @@ export function ConfirmSheet({
 
   return (
     <Sheet disclosure={disclosure} title={title} subtitle={message}>
-      <ErrorNote error={mutation.error} />
+      <MutationError mutation={mutation} />
       <Button
         label={confirmLabel}
         tone={tone}

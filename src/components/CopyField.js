@@ -1,18 +1,18 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { IconButton } from './Button.js';
 import { Column, Row } from './Layout.js';
 import { MutedText, Text } from './Text.js';
 import { colors, radii, spacing, tones } from '../styles/index.js';
+import { showToast } from '../utils/toast.js';
 
 export function CopyField({ label, value }) {
   const { t } = useTranslation();
 
   async function copyValue() {
-    if (await setStringAsync(value)) toast.success(t('common.copied'));
+    if (await setStringAsync(value)) showToast('success', t('common.copied'));
   }
 
   return (

@@ -9,6 +9,7 @@ import { MutedText } from './Text.js';
 import { openSystemSettings } from '../services/system-settings.js';
 import { colors, radii, spacing, tones } from '../styles/index.js';
 import { getErrorMessage } from '../utils/error-message.js';
+import { useAnnouncement } from '../utils/use-announcement.js';
 
 export function Hint({
   icon = 'information-circle-outline',
@@ -42,6 +43,7 @@ export function Note({ icon, tone = tones.info, action, role, children }) {
 }
 
 export function WarningNote(props) {
+  useAnnouncement(props.children);
   return <Note role="alert" icon="alert-circle-outline" tone={tones.warning} {...props} />;
 }
 

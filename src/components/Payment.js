@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './Button.js';
 import { FactLine } from './Facts.js';
 import { Divider } from './Layout.js';
-import { ErrorNote, Hint } from './Note.js';
+import { MutationError } from './MutationError.js';
+import { Hint } from './Note.js';
 import { Sheet } from './Sheet.js';
 import { Tag } from './Tag.js';
 import { tones } from '../styles/index.js';
@@ -44,7 +45,7 @@ export function PaymentSheet({ disclosure, amountKrw, refundNote, mutation, onPa
       <Divider />
       <FactLine label={t('payment.dueNow')} value={amount} variant="heading" />
       <Hint icon="shield-checkmark-outline">{refundNote}</Hint>
-      <ErrorNote error={mutation.error} />
+      <MutationError mutation={mutation} />
       <Button
         requiresNetwork
         label={t('payment.pay', { amount })}

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet } from 'react-native';
 import {
@@ -37,6 +38,7 @@ export function PhotoViewer({ urls, index, onChangeIndex }) {
       onRequestClose={closeViewer}
     >
       <GestureHandlerRootView style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
+        <StatusBar style="light" />
         <Row justify="space-between" style={styles.controls}>
           <Text variant="label" color={colors.onDark}>
             {label}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { createContext, useContext, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -10,6 +10,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './Layout.js';
 import { TopBar } from './TopBar.js';
 import { colors, sizes, spacing } from '../styles/index.js';
+
+const ScrollToElementContext = createContext(null);
+
+export function useScrollToElement() {
+  return useContext(ScrollToElementContext);
+}
 
 function Frame({ isRoot, onBack, backgroundColor = colors.canvas, children }) {
   return (
@@ -31,17 +37,32 @@ function Footer(props) {
 export function Screen({ header, footer, children, ...frameProps }) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
+
+  function scrollToElement(element) {
+    element.measureLayout(contentRef.current, (_left, top) =>
+      scrollViewRef.current.scrollTo({ y: top - sizes.touchTarget }),
+    );
+  }
 
   return (
     <Frame {...frameProps}>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         tabIndex={0}
         bottomOffset={footerHeight + sizes.touchTarget}
         keyboardShouldPersistTaps="handled"
         style={styles.fill}
       >
-        {header}
-        <Column style={[styles.content, !footer && { marginBottom: bottom }]}>{children}</Column>
+        <View ref={contentRef} collapsable={false}>
+          {header}
+          <Column style={[styles.content, !footer && { marginBottom: bottom }]}>
+            <ScrollToElementContext.Provider value={scrollToElement}>
+              {children}
+            </ScrollToElementContext.Provider>
+          </Column>
+        </View>
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>

@@ -6,9 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button.js';
 import { Column, Row } from './Layout.js';
+import { useOpenSheetRegistration } from './SheetProvider.js';
 import { Heading, Paragraph } from './Text.js';
 import { useDialogKeys } from './use-dialog-keys.js';
 import { colors, radii, spacing } from '../styles/index.js';
+import { useAnnouncement } from '../utils/use-announcement.js';
 
 const TALL_SNAP_POINTS = ['90%'];
 const IsInSheetContext = createContext(false);
@@ -55,19 +57,29 @@ export function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
+  const isPresentedRef = useRef(false);
   const [dialog, setDialog] = useState(null);
   const { isOpen, close } = disclosure;
 
   useEffect(() => {
     if (!isOpen) return;
     Keyboard.dismiss();
+    isPresentedRef.current = true;
     modalRef.current.present();
   }, [isOpen]);
 
+  // Dismissing a modal that the user has already swiped away would stop it from opening again.
   useEffect(() => {
-    if (!isOpen && dialog) modalRef.current.dismiss();
+    if (!isOpen && dialog && isPresentedRef.current) modalRef.current.dismiss();
   }, [isOpen, dialog]);
 
+  function handleDismiss() {
+    isPresentedRef.current = false;
+    close();
+  }
+
+  useOpenSheetRegistration(isOpen);
+  useAnnouncement(isOpen && title);
   useDialogKeys(isOpen ? dialog : null, close);
 
   const content = (
@@ -95,7 +107,7 @@ export function Sheet({
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={close}
+      onDismiss={handleDismiss}
       stackBehavior="push"
       topInset={insets.top + spacing.lg}
       enableDynamicSizing={!isTall}

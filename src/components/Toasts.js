@@ -16,6 +16,7 @@ export function Toasts() {
   return (
     <Toaster
       theme="light"
+      fullWindowOverlay={false}
       visibleToasts={1}
       offset={top + sizes.topBar + spacing.md}
       icons={ICONS}

@@ -14,6 +14,7 @@ import logo from '../../assets/images/logo.svg';
 import { useIsOnline } from '../contexts/network.js';
 import { colors, radii, shadows, sizes, spacing, tones } from '../styles/index.js';
 import { goBackOrHome } from '../utils/navigation.js';
+import { useAnnouncement } from '../utils/use-announcement.js';
 import { useDisclosure } from '../utils/use-disclosure.js';
 
 function LanguageButton() {
@@ -36,6 +37,7 @@ function LanguageButton() {
 
 function OfflineBanner() {
   const { t } = useTranslation();
+  useAnnouncement(t('offline.banner'));
   return (
     <Row role="alert" justify="center" style={styles.offlineBanner}>
       <Icon name="cloud-offline-outline" size={16} color={colors.warning} />

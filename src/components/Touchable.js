@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { useIsOnline } from '../contexts/network.js';
 import { sizes } from '../styles/index.js';
+import { showToast } from '../utils/toast.js';
 
 /** The base of every control: a full-size touch target that shows when it is pressed. */
 export function Touchable({ style, ...props }) {
@@ -22,7 +22,7 @@ export function useOfflineProps(requiresNetwork) {
   const isOnline = useIsOnline();
   if (!requiresNetwork || isOnline) return null;
   const message = t('offline.actionBlocked');
-  return { accessibilityHint: message, onPress: () => toast.error(message, { id: 'offline' }) };
+  return { accessibilityHint: message, onPress: () => showToast('error', message) };
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,11 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { I18nContext } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { useServices } from './services.js';
 import { createApi } from '../services/api.js';
 import { restoreSession, startSession } from '../services/session.js';
+import { showToast } from '../utils/toast.js';
 
 const AccountContext = createContext(null);
 
@@ -22,7 +22,7 @@ function createAuthActions({ services, getLanguage, setAccount }) {
     services,
     getLanguage,
     onSessionEnded(session, error) {
-      toast.error(error.message);
+      showToast('error', error.message);
       endSession(session);
     },
   };

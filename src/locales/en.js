@@ -29,6 +29,8 @@ export default {
     searchCountry: 'Search for a country',
     noMatches: 'Nothing matches. Try another spelling.',
     checkLater: 'Please check again soon.',
+    draftRestored: 'Your unsent draft was restored.',
+    discardDraft: 'Discard',
     stepOf: 'Step {{step}} of {{total}}: {{name}}',
   },
   time: {

@@ -29,6 +29,8 @@ export default {
     searchCountry: '国・地域を検索',
     noMatches: '見つかりません。別の表記でお試しください。',
     checkLater: 'しばらくしてからご確認ください。',
+    draftRestored: '下書きを復元しました。',
+    discardDraft: '破棄',
     stepOf: 'ステップ{{step}}/{{total}}：{{name}}',
   },
   time: {

@@ -29,6 +29,8 @@ export default {
     searchCountry: '국가 검색',
     noMatches: '검색 결과가 없어요. 다른 검색어를 입력해 보세요.',
     checkLater: '잠시 후 다시 확인해 주세요.',
+    draftRestored: '작성 중이던 내용을 불러왔어요.',
+    discardDraft: '지우기',
     stepOf: '{{total}}단계 중 {{step}}단계: {{name}}',
   },
   time: {

@@ -29,6 +29,8 @@ export default {
     searchCountry: 'Tìm quốc gia',
     noMatches: 'Không có kết quả. Hãy thử từ khóa khác.',
     checkLater: 'Bạn quay lại sau nhé.',
+    draftRestored: 'Đã khôi phục bản nháp chưa gửi.',
+    discardDraft: 'Bỏ nháp',
     stepOf: 'Bước {{step}}/{{total}}: {{name}}',
   },
   time: {

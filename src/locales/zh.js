@@ -29,6 +29,8 @@ export default {
     searchCountry: '搜索国家或地区',
     noMatches: '没有找到结果，换个关键词试试。',
     checkLater: '请稍后再来看看。',
+    draftRestored: '已恢复未提交的草稿。',
+    discardDraft: '放弃草稿',
     stepOf: '第 {{step}} 步，共 {{total}} 步：{{name}}',
   },
   time: {

@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 
 import { STACK_SCREENS, TABS } from './routes.js';
 import { Stack, useStackScreenOptions } from './stack.js';
 import { TabBar } from './TabBar.js';
-import { SimDraftProvider } from '../contexts/sim-draft.js';
+import { SimDraftProvider, useSimDraft } from '../contexts/sim-draft.js';
 import { useUserSync } from '../queries/account.js';
 import { useRealtimeUpdates } from '../queries/realtime.js';
 import { useLatestSimApplication } from '../queries/sim.js';
@@ -27,7 +28,14 @@ function BackgroundSync() {
   useUserSync();
   useRealtimeUpdates();
   // Keeps the pickup ticket stored and current even if its screen is never opened online.
-  useLatestSimApplication();
+  const simState = useLatestSimApplication().data?.state;
+  const simDraft = useSimDraft();
+
+  // A payment that is still being checked may yet be declined, and then the form is needed again.
+  useEffect(() => {
+    if (simState === 'submitted') simDraft.clearValues();
+  }, [simState, simDraft]);
+
   return null;
 }
 

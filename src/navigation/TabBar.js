@@ -1,6 +1,6 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { STACK_SCREENS, TABS } from './routes.js';
@@ -11,12 +11,15 @@ import { Touchable } from '../components/Touchable.js';
 import { useSummary } from '../queries/account.js';
 import { colors, fonts, sizes, spacing } from '../styles/index.js';
 
+// VoiceOver has no trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 function TabButton({ tab, isSelected, unreadCount, onPress }) {
   const { t } = useTranslation();
   const label = t(`tabs.${tab.name}`);
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       aria-label={unreadCount ? `${label}, ${t('chat.unread', { count: unreadCount })}` : label}
       onPress={onPress}

@@ -1,4 +1,4 @@
-import { useApiMutation, useIdempotentPost, usePagedQuery } from './base.js';
+import { useApiMutation, usePagedQuery } from './base.js';
 import { jobKeys } from './jobs.js';
 import { useAccount } from '../contexts/auth.js';
 
@@ -23,7 +23,7 @@ export function useApplicants(jobId, filter) {
 }
 
 export function useApplyToJob(jobId) {
-  const postOnce = useIdempotentPost();
+  const { postOnce } = useAccount().session;
   return useApiMutation({
     mutationFn: (input) => postOnce(`/jobs/${jobId}/applications`, input),
     invalidates: AFFECTED_KEYS,

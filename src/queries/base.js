@@ -1,12 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { useAccount } from '../contexts/auth.js';
 import { getErrorMessage } from '../utils/error-message.js';
+import { showToast } from '../utils/toast.js';
 
 /** How often a screen asks again while a payment's outcome is unknown. */
 export const PAYMENT_POLL_INTERVAL_MS = 3000;
@@ -85,21 +83,8 @@ export function useApiMutation({ invalidates = [], ...options }) {
 /** A mutation behind a plain button, with no form to show its error: the error is a toast. */
 export function useActionMutation(options) {
   const { t } = useTranslation();
-  return useApiMutation({ onError: (error) => toast.error(getErrorMessage(error, t)), ...options });
-}
-
-/** Returns a POST function that reuses its Idempotency-Key until the same request succeeds. */
-export function useIdempotentPost() {
-  const { api } = useAccount();
-  const keyByRequestRef = useRef(new Map());
-
-  return async (path, body) => {
-    const keyByRequest = keyByRequestRef.current;
-    const request = JSON.stringify([path, body]);
-    if (!keyByRequest.has(request)) keyByRequest.set(request, randomUUID());
-    const headers = { 'Idempotency-Key': keyByRequest.get(request) };
-    const record = await api.post(path, body, { headers });
-    keyByRequest.delete(request);
-    return record;
-  };
+  return useApiMutation({
+    onError: (error) => showToast('error', getErrorMessage(error, t)),
+    ...options,
+  });
 }

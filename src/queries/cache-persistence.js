@@ -2,22 +2,28 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 
 // Android cannot read a stored value over 2 MB, and a character takes up to three bytes.
 const MAX_CACHE_CHARACTERS = 600_000;
-const WRITE_THROTTLE_MS = 250;
 
 function getPriority({ meta, state }) {
   return meta?.isEssentialOffline ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
 }
 
-/** Keeps the essential queries, then the most recent ones that fit. */
+function trimQuery(query) {
+  const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
+  // Every stored page would be fetched again at the next launch.
+  if (state.data?.pages && !query.meta?.isEssentialOffline) {
+    state.data = { pages: state.data.pages.slice(0, 1), pageParams: [null] };
+  }
+  return { ...query, state };
+}
+
+/** Keeps the essential queries, then the most recent ones until the limit is reached. */
 function selectQueriesToStore(queries) {
   const selectedQueries = [];
   let characterCount = 0;
-  for (const query of [...queries].sort((a, b) => getPriority(b) - getPriority(a))) {
-    const queryLength = JSON.stringify(query).length;
-    if (characterCount + queryLength > MAX_CACHE_CHARACTERS) continue;
-    characterCount += queryLength;
-    const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
-    selectedQueries.push({ ...query, state });
+  for (const query of queries.map(trimQuery).sort((a, b) => getPriority(b) - getPriority(a))) {
+    characterCount += JSON.stringify(query).length;
+    if (characterCount > MAX_CACHE_CHARACTERS) break;
+    selectedQueries.push(query);
   }
   return selectedQueries;
 }
@@ -27,7 +33,6 @@ export function createPersistOptions(accountStorage) {
     persister: createAsyncStoragePersister({
       storage: accountStorage,
       key: 'queries',
-      throttleTime: WRITE_THROTTLE_MS,
       serialize: (client) => ({
         ...client,
         clientState: { mutations: [], queries: selectQueriesToStore(client.clientState.queries) },

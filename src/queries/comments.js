@@ -1,4 +1,4 @@
-import { useActionMutation, useApiMutation, useIdempotentPost, usePagedQuery } from './base.js';
+import { useActionMutation, useApiMutation, usePagedQuery } from './base.js';
 import { postKeys } from './posts.js';
 import { useAccount } from '../contexts/auth.js';
 
@@ -17,7 +17,7 @@ export function useComments(postId) {
 }
 
 export function useAddComment(postId) {
-  const postOnce = useIdempotentPost();
+  const { postOnce } = useAccount().session;
   return useActionMutation({
     mutationFn: (body) => postOnce(`/posts/${postId}/comments`, { body }),
     invalidates: getAffectedKeys(postId),

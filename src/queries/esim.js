@@ -8,7 +8,6 @@ import {
   useApiQuery,
   useCompleteListQuery,
   useDetailQuery,
-  useIdempotentPost,
   usePagedQuery,
 } from './base.js';
 import { UNSETTLED_ESIM_STATES, USABLE_ESIM_STATES } from '../../domain/esim.js';
@@ -97,7 +96,7 @@ function useOrderWriteOptions() {
 }
 
 export function useBuyEsim() {
-  const postOnce = useIdempotentPost();
+  const { postOnce } = useAccount().session;
   const extractActivationCode = useActivationCodeExtractor();
   return useApiMutation({
     mutationFn: (input) => postOnce('/esim/orders', input).then(extractActivationCode),

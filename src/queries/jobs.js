@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { useApiMutation, useDetailQuery, useIdempotentPost, usePagedQuery } from './base.js';
+import { useApiMutation, useDetailQuery, usePagedQuery } from './base.js';
 import { useAccount } from '../contexts/auth.js';
 
 export const jobKeys = {
@@ -29,8 +29,7 @@ export function useJob(jobId) {
 
 /** Creates a post, or changes the one with `jobId`. */
 export function useSaveJob(jobId) {
-  const { api } = useAccount();
-  const postOnce = useIdempotentPost();
+  const { api, postOnce } = useAccount().session;
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: (input) => (jobId ? api.patch(`/jobs/${jobId}`, input) : postOnce('/jobs', input)),

@@ -1,12 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import {
-  useActionMutation,
-  useApiMutation,
-  useDetailQuery,
-  useIdempotentPost,
-  usePagedQuery,
-} from './base.js';
+import { useActionMutation, useApiMutation, useDetailQuery, usePagedQuery } from './base.js';
 import { useAccount } from '../contexts/auth.js';
 
 export const postKeys = {
@@ -41,8 +35,7 @@ function usePostWriteOptions() {
 
 /** Creates a post, or changes the one with `postId`. */
 export function useSavePost(postId) {
-  const { api } = useAccount();
-  const postOnce = useIdempotentPost();
+  const { api, postOnce } = useAccount().session;
   return useApiMutation({
     mutationFn: (input) =>
       postId ? api.patch(`/posts/${postId}`, input) : postOnce('/posts', input),

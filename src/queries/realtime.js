@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
-import { toast } from 'sonner-native';
 
 import { accountKeys } from './account.js';
 import { cacheMessage, invalidateChats } from './chats.js';
 import { useAccount } from '../contexts/auth.js';
 import { useIsOnline } from '../contexts/network.js';
+import { showToast } from '../utils/toast.js';
 
 const RECONNECT_DELAY_MS = 3000;
 
@@ -56,7 +56,7 @@ export function useRealtimeUpdates() {
         // Events sent while the socket was down are lost, so everything is read again.
         connect: () => queryClient.invalidateQueries(),
         notice({ message }) {
-          if (message) toast.info(message);
+          if (message) showToast('info', message);
           queryClient.invalidateQueries();
         },
         message(message) {

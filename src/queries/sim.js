@@ -7,7 +7,6 @@ import {
   useApiQuery,
   useCompleteListQuery,
   useDetailQuery,
-  useIdempotentPost,
   usePagedQuery,
 } from './base.js';
 import { useAccount } from '../contexts/auth.js';
@@ -87,9 +86,14 @@ function useApplicationWriteOptions() {
 }
 
 export function useSubmitSimApplication() {
-  const postOnce = useIdempotentPost();
+  const { postOnce } = useAccount().session;
+  const queryClient = useQueryClient();
   return useApiMutation({
-    mutationFn: (input) => postOnce('/sim/applications', input),
+    // The request's id is stored, so it must not be the body, which holds the ID number.
+    mutationFn: (input) => postOnce('/sim/applications', input, `sim/${input.planId}`),
+    // Awaited, so that a declined application has left the cache before the form sees the error.
+    onError: (error) =>
+      !error.isTransient && queryClient.refetchQueries({ queryKey: simKeys.latestApplication }),
     ...useApplicationWriteOptions(),
   });
 }

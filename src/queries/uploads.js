@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { useAccount } from '../contexts/auth.js';
 import { deletePhotoFile } from '../services/photo-files.js';
 import { convertToUploadJpeg } from '../services/photos.js';
 import { getErrorMessage } from '../utils/error-message.js';
+import { showToast } from '../utils/toast.js';
 
 /** `uploads` lists the unfinished ones as { uri, progress, hasFailed }. */
 export function usePhotoUploads(onUploaded) {
@@ -14,7 +14,7 @@ export function usePhotoUploads(onUploaded) {
   const [uploads, setUploads] = useState([]);
   const [isConverting, setIsConverting] = useState(false);
 
-  const showError = (error) => toast.error(getErrorMessage(error, t));
+  const showError = (error) => showToast('error', getErrorMessage(error, t));
 
   function updateUpload(uri, changes) {
     setUploads((current) =>

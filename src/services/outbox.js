@@ -1,6 +1,7 @@
 import { ApiError } from './api-error.js';
 
 const STORAGE_KEY = 'outbox';
+const MAX_BACKOFF_FACTOR = 32;
 
 /** Emits one message and resolves with its sequence number once the server acknowledges it. */
 function emitMessage(socket, message, timeoutMs) {
@@ -44,6 +45,7 @@ export function createOutbox({
   let entries = storage.getItem(STORAGE_KEY) ?? [];
   let isFlushing = false;
   let isClosed = false;
+  let backoffFactor = 1;
   let retryTimer;
 
   function saveEntries(nextEntries, deliveredMessage) {
@@ -69,6 +71,8 @@ export function createOutbox({
     let { imageUrl } = entry;
     if (photo && !imageUrl) {
       imageUrl = await uploadPhoto(photo);
+      const wasDiscarded = !entries.includes(entry);
+      if (wasDiscarded) return;
       await updateEntry(entry, { imageUrl });
     }
     const message = { channelId, clientId, text, imageUrl };
@@ -81,12 +85,18 @@ export function createOutbox({
     if (!entry || isFlushing || isClosed || !socket.connected) return;
 
     isFlushing = true;
+    clearTimeout(retryTimer);
     let delayMs = 0;
     try {
       await deliverEntry(entry);
+      backoffFactor = 1;
     } catch (error) {
-      if (error.isTransient) delayMs = retryDelayMs;
-      else await updateEntry(entry, { errorMessage: error.message });
+      if (error.isTransient) {
+        delayMs = retryDelayMs * backoffFactor;
+        backoffFactor = Math.min(backoffFactor * 2, MAX_BACKOFF_FACTOR);
+      } else {
+        await updateEntry(entry, { errorMessage: error.message });
+      }
     } finally {
       isFlushing = false;
       retryTimer = setTimeout(flush, delayMs);

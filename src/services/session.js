@@ -1,5 +1,6 @@
 import { clearAccountStorage, openAccountStorage } from './account-storage.js';
 import { createApi } from './api.js';
+import { createIdempotentPost } from './idempotency.js';
 import { createOutbox } from './outbox.js';
 import { deleteAccountPhotos, deletePhotoFile, getPersistedPhotoUri } from './photo-files.js';
 
@@ -34,6 +35,7 @@ function createSession({ services, getLanguage, onSessionEnded }, { storage, tok
   const session = {
     token,
     api,
+    postOnce: createIdempotentPost({ api, storage }),
     storage,
     socket,
     outbox,

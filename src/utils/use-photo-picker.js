@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
+import { showToast } from './toast.js';
 import { pickPhotos } from '../services/photos.js';
 
 /** `isDenied` turns true once the user refuses access, so that the screen can link to Settings. */
@@ -15,7 +15,7 @@ export function usePhotoPicker() {
       setIsDenied(result.isDenied);
       return result.uris;
     } catch {
-      toast.error(t('errors.device.unreadablePhoto'));
+      showToast('error', t('errors.device.unreadablePhoto'));
       return [];
     }
   }

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { AppState } from 'react-native';
 
-import { launchSignedInApp, openIdentityStep, press } from './support/app.js';
+import { launchSignedInApp, openTab, openIdentityStep, press } from './support/app.js';
 import { device } from './support/device.js';
 import { SCAN_RESULT } from './support/records.js';
 
@@ -50,7 +50,7 @@ test('the Settings link goes once the user returns with the camera allowed', asy
 test('denied photo access offers a Settings link on the write screen', async () => {
   device.permissions.photos = 'denied';
   await launchSignedInApp();
-  await press('Community', 'tab');
+  await openTab('Community');
   await press('Write');
   await press('Add photos (0/5)');
 

@@ -6,7 +6,7 @@ import { runInThisContext } from 'node:vm';
 import * as Sentry from '@sentry/react-native';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { launchSignedInApp, press } from './support/app.js';
+import { launchSignedInApp, openTab } from './support/app.js';
 import { PLAN, USER } from './support/records.js';
 import { createCrashReporter } from '../../src/services/crash-reporter.js';
 
@@ -31,7 +31,7 @@ async function startReceiver() {
 test('a screen that crashes is replaced by a friendly one', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
   await launchSignedInApp({ plans: [{ ...PLAN, carrierName: null }] });
-  await press('SIM', 'tab');
+  await openTab('SIM');
 
   expect(await screen.findByText(/Your account and your orders are safe/)).toBeOnTheScreen();
   consoleError.mockRestore();

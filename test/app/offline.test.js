@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { launchSignedInApp, press, readAppStorage, typeText } from './support/app.js';
+import { launchSignedInApp, openTab, press, readAppStorage, typeText } from './support/app.js';
 import { device } from './support/device.js';
 import { ESIM_ORDER, SIM_APPLICATION } from './support/records.js';
 
 async function openChat() {
-  await press('My', 'tab');
+  await openTab('My');
   await press(/^Chats/);
   await press(/Minjun/);
 }
@@ -31,7 +31,7 @@ test('the pickup ticket opens after a cold start with no network', async () => {
   await waitUntilStored(SIM_APPLICATION.pickupCode);
   await app.setOnline(false);
   await app.restart();
-  await press('SIM', 'tab');
+  await openTab('SIM');
   await press(/^SIM status/);
 
   expect(await screen.findByText(SIM_APPLICATION.pickupCode)).toBeOnTheScreen();
@@ -39,12 +39,12 @@ test('the pickup ticket opens after a cold start with no network', async () => {
 
 test('an activation code opens offline from the secure store, and is not in app storage', async () => {
   const app = await launchSignedInApp();
-  await press('My', 'tab');
+  await openTab('My');
   await press('My eSIMs');
   await waitUntilStored(ESIM_ORDER.id);
   await app.setOnline(false);
   await app.restart();
-  await press('My', 'tab');
+  await openTab('My');
   await press('My eSIMs');
   await press('Install and QR code');
 

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import {
   API_URL,
   launchSignedInApp,
+  openTab,
   openIdentityStep,
   press,
   pressHardwareBack,
@@ -20,7 +21,7 @@ const ESIM_SUPPORT = Platform.select({
 async function openInstallScreen(systemVersion) {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(systemVersion);
   await launchSignedInApp();
-  await press('My', 'tab');
+  await openTab('My');
   await press('My eSIMs');
   await press('Install and QR code');
   await screen.findByLabelText('eSIM QR code');

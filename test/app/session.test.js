@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { screen } from '@testing-library/react-native';
 
-import { API_URL, launchApp, launchSignedInApp, press, readAppStorage } from './support/app.js';
+import { API_URL, launchApp, launchSignedInApp, openTab, readAppStorage } from './support/app.js';
 import { device } from './support/device.js';
 
 test('the token is kept in the secure store and not in app storage', async () => {
@@ -26,7 +26,7 @@ test('a token that survived a reinstall leads to Welcome without any request', a
 test('a revoked token wipes the secure store and the cached lists', async () => {
   const app = await launchSignedInApp();
   app.server.state.token = null;
-  await press('SIM', 'tab');
+  await openTab('SIM');
 
   expect(await screen.findByText('Sign in or join')).toBeOnTheScreen();
   expect(device.keychain.size).toBe(0);

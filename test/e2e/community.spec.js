@@ -117,6 +117,21 @@ test('a draft survives a failed send and a restart', async ({ app }) => {
   await expect(app.findField('Text')).toHaveValue('Any size is fine.');
 });
 
+test('discarding the draft of an edit brings back the published text', async ({ app }) => {
+  await app.signIn(author, `community/post/${post.id}`);
+  await app.tap('Edit');
+  await expect(app.findField('Title')).toHaveValue(VIETNAMESE_POST.title);
+  await app.tap('Back');
+  await app.tap('Edit');
+  await app.fill('Title', 'Abandoned title');
+  await expect(app.findButton('Discard')).toBeHidden();
+  await app.tap('Back');
+  await app.tap('Edit');
+  await app.tap('Discard');
+
+  await expect(app.findField('Title')).toHaveValue(VIETNAMESE_POST.title);
+});
+
 test('the editor holds the original, and an edit replaces the translation', async ({ app }) => {
   await app.signIn(author, `community/post/${post.id}`);
   await app.tap('Edit');

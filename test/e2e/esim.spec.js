@@ -45,6 +45,21 @@ test('a decline keeps the payment sheet open', async ({ app, server }) => {
   await expect(app.sheet.getByRole('alert')).toContainText('declined');
 });
 
+test('paying again after a lost reply and a restart makes one charge', async ({ app, server }) => {
+  const loseReply = async (route) => {
+    await route.fetch();
+    await route.abort();
+  };
+  await app.page.route('**/esim/orders', loseReply, { times: 1 });
+  await buyPackage(app);
+  await expect(app.sheet.getByRole('alert')).toContainText('could not reach');
+  await app.open();
+  await buyPackage(app);
+
+  await expect(app.findText('Ready to install')).toBeVisible();
+  expect(server.providers.payments.getCharges(member.id)).toHaveLength(1);
+});
+
 test('a provider failure after payment shows the refund', async ({ app, server }) => {
   server.providers.esim.provision = () => Promise.reject(new Error('Out of profiles'));
   await buyPackage(app);

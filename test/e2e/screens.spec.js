@@ -1,86 +1,14 @@
-import path from 'node:path';
-
+import { signInToAdmin } from './support/admin-driver.js';
 import { SPECIMEN_CARD_PATH } from './support/fake-camera.js';
-import { test as base, createBrowserEnvironment, expect } from './support/fixtures.js';
-import { auditScreen } from './support/screen-audit.js';
-import { seedDatabase } from '../../dev/seed/index.js';
-import { createEsim } from '../../dev/stand-ins/esim.js';
-import { createTranslator } from '../../dev/stand-ins/translator.js';
-import { parseSettings } from '../../server/settings.js';
-import { createI18n, LANGUAGE_DETAILS } from '../../src/locales/index.js';
-import { createProviderDoubles } from '../doubles/providers.js';
-import { createOperator, findSignInCode, signIn } from '../support/accounts.js';
-import { createScratchDatabase } from '../support/database.js';
+import { expect } from './support/fixtures.js';
+import { SCREENSHOT_DIRECTORY, test } from './support/sample-fixtures.js';
+import { findAccessibilityViolations } from './support/screen-audit.js';
+import { LANGUAGE_DETAILS } from '../../src/locales/index.js';
+import { createOperator, findSignInCode } from '../support/accounts.js';
 import { advanceSimApplication, getRelativeDate } from '../support/records.js';
-import { buildEnvironment, startTestServer } from '../support/server.js';
-
-const { SCREENSHOT_DIRECTORY, SCREEN_WIDTH } = process.env;
 
 // Vietnamese and Japanese have the longest labels, so they get the narrowest phone.
 const WIDTH_BY_LANGUAGE = { en: 390, ko: 390, vi: 320, ja: 320, zh: 1280 };
-
-const test = base.extend({
-  language: ['en', { option: true }],
-  t: ({ language }, use) => use(createI18n().getFixedT(language)),
-
-  server: async ({ cardReader }, use) => {
-    const database = await createScratchDatabase();
-    const environment = await createBrowserEnvironment();
-    await seedDatabase(parseSettings(buildEnvironment(database, environment)));
-    const faults = new Set();
-    const providers = {
-      ...createProviderDoubles(),
-      esim: createEsim({ faults, getDb: () => server.db }),
-      translator: createTranslator({ faults }),
-    };
-    const server = await startTestServer({
-      database,
-      environment,
-      providers,
-      cardReader: { ...cardReader, close() {} },
-    });
-    await use(server);
-    await server.close();
-    await database.drop();
-  },
-
-  audit: ({ app, language, t, viewport }, use) =>
-    use((name) =>
-      auditScreen(app, {
-        name,
-        loadingLabel: t('common.loading'),
-        shouldRunAxe: language === 'en',
-        screenshotPath:
-          SCREENSHOT_DIRECTORY &&
-          path.join(SCREENSHOT_DIRECTORY, `${language}-${viewport.width}`, `${name}.png`),
-      }),
-    ),
-
-  auditPath: ({ app, audit }, use) =>
-    use(async (name, appPath) => {
-      await app.open(appPath);
-      await audit(name);
-    }),
-
-  /** Opens a sheet by its button, audits it, and closes it with Escape. */
-  auditSheet: ({ app, audit }, use) =>
-    use(async (name, buttonName) => {
-      await app.findButton(buttonName).first().click();
-      await expect(app.sheet).toBeFocused();
-      await audit(name);
-      await app.page.keyboard.press('Escape');
-      await expect(app.sheet).toBeHidden();
-    }),
-
-  /** Signs in as a sample login, and returns an API client for it. */
-  signInAs: ({ app, server, language }, use) =>
-    use(async (login) => {
-      const account = await signIn(server, `${login}@dochak.test`);
-      await account.patch('/me', { language });
-      await app.signIn(account);
-      return account;
-    }),
-});
 
 async function findItem(account, listPath, predicate = Boolean) {
   return (await account.get(listPath)).body.items.find(predicate);
@@ -217,7 +145,7 @@ async function auditCommunityAndEsim({ t, auditPath, auditSheet, signInAs }) {
 }
 
 for (const [language, defaultWidth] of Object.entries(WIDTH_BY_LANGUAGE)) {
-  const width = Number(SCREEN_WIDTH ?? defaultWidth);
+  const width = Number(process.env.SCREEN_WIDTH ?? defaultWidth);
 
   test.describe(`screens in ${language} at ${width} points`, () => {
     test.use({
@@ -235,3 +163,20 @@ for (const [language, defaultWidth] of Object.entries(WIDTH_BY_LANGUAGE)) {
     test('community and eSIM screens have no defects', auditCommunityAndEsim);
   });
 }
+
+test('every admin page passes axe', async ({ createApp, server }) => {
+  const { page } = await signInToAdmin(
+    await createApp({ viewport: { width: 1280, height: 800 } }),
+    server,
+  );
+  const urls = await page
+    .getByRole('navigation', { name: 'Main menu' })
+    .getByRole('link')
+    .evaluateAll((links) => links.map(({ href }) => href));
+
+  expect(urls.length).toBeGreaterThan(5);
+  for (const url of urls) {
+    await page.goto(url);
+    expect.soft(await findAccessibilityViolations(page), url).toEqual([]);
+  }
+});

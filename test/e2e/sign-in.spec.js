@@ -106,3 +106,14 @@ test('a language chosen offline is saved after reconnecting', async ({ app, serv
 
   await expect.poll(async () => (await member.get('/me')).body.language).toBe('vi');
 });
+
+test('a sheet closed by its backdrop opens again', async ({ app }) => {
+  await app.open();
+  await app.tap('Change language');
+  await app.findButton('Close').click({ trial: true });
+  await app.page.mouse.click(200, 150);
+  await expect(app.sheet).toBeHidden();
+  await app.tap('Change language');
+
+  await expect(app.sheet).toBeVisible();
+});

@@ -195,6 +195,23 @@ test('the pickup ticket opens after a cold start with no server, weeks later', a
   await expect(app.page.getByRole('img', { name: 'Pickup QR code' })).toBeVisible();
 });
 
+test.describe('with a slow payment provider', () => {
+  test.use({ serverOptions: { timings: { purchaseWaitMs: 1, providerTimeoutMs: 60_000 } } });
+
+  test('a fee that is declined later still keeps the form', async ({ app, server }) => {
+    server.providers.payments.pay = async () => {
+      await app.findHeading('Checking your payment').waitFor();
+      return { declined: true };
+    };
+    await completeStoreForm(app);
+    await payFee(app);
+    await app.tap('See SIM plans');
+    await app.tap('Choose: Welcome 15');
+
+    await expect(app.findField('Full name')).toHaveValue(APPLICANT_NAME);
+  });
+});
+
 test.describe('in Los Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 

@@ -9,6 +9,7 @@ import { SegmentedControl } from '../SegmentedControl.js';
 import { CheckMark, OptionRow } from '../Selection.js';
 import { Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
+import { useRevealingRef } from './use-revealing-ref.js';
 
 function useSingleChoice({ control, name, onChange }) {
   const { field, fieldState } = useController({ control, name });
@@ -24,10 +25,15 @@ function useSingleChoice({ control, name, onChange }) {
 
 export function CheckboxField({ control, name, label, onChange }) {
   const { field, fieldState, selectValue } = useSingleChoice({ control, name, onChange });
-  const { ref, value } = field;
+  const { value } = field;
   return (
     <Column gap={null}>
-      <Touchable ref={ref} role="checkbox" aria-checked={value} onPress={() => selectValue(!value)}>
+      <Touchable
+        ref={useRevealingRef(field.ref)}
+        role="checkbox"
+        aria-checked={value}
+        onPress={() => selectValue(!value)}
+      >
         <Row gap="md">
           <CheckMark isChecked={value} />
           <Text variant="label">{label}</Text>
@@ -55,7 +61,7 @@ export function SwitchField({ control, name, icon, label, detail, onChange }) {
 export function SegmentedField({ control, name, onChange, ...props }) {
   const { field, fieldState, selectValue } = useSingleChoice({ control, name, onChange });
   return (
-    <Column gap="xs">
+    <Column ref={useRevealingRef(field.ref)} gap="xs">
       <SegmentedControl value={field.value} onChange={selectValue} {...props} />
       <FieldError message={fieldState.error?.message} />
     </Column>
@@ -66,7 +72,7 @@ export function SegmentedField({ control, name, onChange, ...props }) {
 export function RadioCardsField({ control, name, options, onChange }) {
   const { field, fieldState, selectValue } = useSingleChoice({ control, name, onChange });
   return (
-    <>
+    <Column ref={useRevealingRef(field.ref)}>
       {options.map(({ value, icon, label, detail, content }) => {
         const isChecked = value === field.value;
         return (
@@ -83,6 +89,6 @@ export function RadioCardsField({ control, name, options, onChange }) {
         );
       })}
       <FieldError message={fieldState.error?.message} />
-    </>
+    </Column>
   );
 }

@@ -1,15 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../styles/index.js';
+import { useAnnouncement } from '../../utils/use-announcement.js';
 import { Icon } from '../Icon.js';
 import { Column, Row } from '../Layout.js';
 import { MutedText, Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
+import { useRevealingRef } from './use-revealing-ref.js';
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <MutedText role="alert" aria-live="polite" color={colors.danger}>
+    <MutedText role="alert" color={colors.danger}>
       {message}
     </MutedText>
   );
@@ -50,9 +53,10 @@ export function FieldValue({ text, placeholder }) {
 
 /** A field that opens a picker instead of taking typed text. */
 export function PressableField({ ref, text, placeholder, onPress, ...frameProps }) {
+  const buttonRef = useRevealingRef(ref);
   const button = (
     <Touchable
-      ref={ref}
+      ref={buttonRef}
       aria-label={`${frameProps.label}: ${text || placeholder}`}
       onPress={onPress}
       style={styles.button}

@@ -1,37 +1,44 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showRequestError } from './request-error.js';
+import { useRequestForm } from './use-request-form.js';
 import { convertIssueToViolation } from '../../../domain/validation.js';
 import { useAccount } from '../../contexts/auth.js';
 
 /**
- * The form pattern: validates with a domain schema, in the user's language. `submit` passes the
- * parsed values to `onSubmit` and shows what it throws. With a `draftKey`, the values are stored
- * as they are typed, and restored until a submit succeeds.
+ * Extends useRequestForm with a domain schema, whose messages show in the user's language. With
+ * a `draftKey`, the values are stored as they are typed, and restored until a submit succeeds;
+ * `discardDraft` is a function while a restored draft is in the form.
  */
 export function useSchemaForm({ schema, defaultValues, draftKey, onSubmit }) {
-  const { t, i18n } = useTranslation();
-  const storage = useAccount().session?.storage;
+  const { i18n } = useTranslation();
+  const { storage } = useAccount().session;
   const storageKey = draftKey && `draft/${draftKey}`;
+  const [restoredDraft, setRestoredDraft] = useState(
+    () => storageKey && storage.getItem(storageKey),
+  );
 
   function translateIssue(issue) {
     const { rule, values } = convertIssueToViolation(issue);
     return i18n.t(`validation.${rule}`, values);
   }
 
-  const form = useForm({
+  const requestForm = useRequestForm({
     resolver: zodResolver(schema, { error: translateIssue }),
-    defaultValues: { ...defaultValues, ...(storageKey && storage.getItem(storageKey)) },
+    defaultValues: { ...defaultValues, ...restoredDraft },
+    async onSubmit(values) {
+      await onSubmit(values);
+      if (storageKey) await storage.removeItem(storageKey);
+    },
   });
-  const { subscribe, trigger } = form;
-  const { isSubmitted } = form.formState;
+  const { subscribe, trigger, reset, formState } = requestForm.form;
+  const { isSubmitted } = formState;
 
   useEffect(() => {
     if (!storageKey) return;
-    const callback = ({ values }) => storage.setItem(storageKey, values);
+    // Only an edit names its field; a reset does not, and must not become a draft.
+    const callback = ({ name, values }) => name && storage.setItem(storageKey, values);
     return subscribe({ formState: { values: true }, callback });
   }, [subscribe, storage, storageKey]);
 
@@ -43,14 +50,11 @@ export function useSchemaForm({ schema, defaultValues, draftKey, onSubmit }) {
     return () => i18n.off('languageChanged', revalidate);
   }, [i18n, isSubmitted, trigger]);
 
-  const submit = form.handleSubmit(async (values) => {
-    try {
-      await onSubmit(values);
-      if (storageKey) await storage.removeItem(storageKey);
-    } catch (error) {
-      showRequestError(form, error, t);
-    }
-  });
+  function discardDraft() {
+    reset(defaultValues);
+    setRestoredDraft(null);
+    storage.removeItem(storageKey);
+  }
 
-  return { form, control: form.control, submit, isSubmitting: form.formState.isSubmitting };
+  return { ...requestForm, discardDraft: restoredDraft && discardDraft };
 }

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { RadioCardsField } from '../../components/form/ChoiceFields.js';
 import { PressableField } from '../../components/form/FieldFrame.js';
-import { RootError } from '../../components/form/FormError.js';
+import { FormError } from '../../components/form/FormError.js';
 import { useSchemaForm } from '../../components/form/use-schema-form.js';
 import { LanguageSheet } from '../../components/LanguageSheet.js';
 import { Hint } from '../../components/Note.js';
@@ -45,7 +45,7 @@ export function OnboardingScreen() {
       header={<TitleBand title={t('onboarding.title')} subtitle={t('onboarding.subtitle')} />}
       footer={
         <>
-          <RootError control={control} />
+          <FormError control={control} />
           <Button
             requiresNetwork
             label={t('onboarding.start')}

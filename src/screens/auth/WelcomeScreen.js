@@ -1,12 +1,11 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { LegalLinks } from './LegalLinks.js';
 import { WelcomeHero } from './WelcomeHero.js';
 import { Button } from '../../components/Button.js';
 import { RootError } from '../../components/form/FormError.js';
-import { showRequestError } from '../../components/form/request-error.js';
 import { TextField } from '../../components/form/TextField.js';
+import { useRequestForm } from '../../components/form/use-request-form.js';
 import { Column } from '../../components/Layout.js';
 import { Screen } from '../../components/Screen.js';
 import { Heading, Paragraph } from '../../components/Text.js';
@@ -16,16 +15,14 @@ import { colors } from '../../styles/index.js';
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const requestCode = useRequestCode();
-  const form = useForm({ defaultValues: { email: '' } });
-  const { control } = form;
-
-  // The server validates the address, which keeps the schema library out of the first load.
-  const submit = form.handleSubmit(({ email }) =>
-    requestCode.mutate(email, {
-      onSuccess: () => navigation.navigate('Code', { email: email.trim() }),
-      onError: (error) => showRequestError(form, error, t),
-    }),
-  );
+  // The server validates the address, which keeps the schema library out of start-up.
+  const { control, submit, isSubmitting } = useRequestForm({
+    defaultValues: { email: '' },
+    async onSubmit({ email }) {
+      await requestCode.mutateAsync(email);
+      navigation.navigate('Code', { email: email.trim() });
+    },
+  });
 
   return (
     <Screen isRoot backgroundColor={colors.surface} header={<WelcomeHero />}>
@@ -46,7 +43,7 @@ export function WelcomeScreen({ navigation }) {
         onSubmitEditing={submit}
       />
       <RootError control={control} />
-      <Button label={t('auth.sendCode')} isLoading={requestCode.isPending} onPress={submit} />
+      <Button label={t('auth.sendCode')} isLoading={isSubmitting} onPress={submit} />
       <LegalLinks />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TextButton } from '../../components/Button.js';
+import { FieldError } from '../../components/form/FieldFrame.js';
 import { Column, Row } from '../../components/Layout.js';
 import { Photo } from '../../components/Photo.js';
 import { PhotoViewer } from '../../components/PhotoViewer.js';
@@ -39,16 +40,19 @@ function MessagePhoto({ message: { photo: unsentPhoto, imageUrl, text } }) {
   );
 }
 
-function FailureActions({ message }) {
+/** A photo that has not uploaded can be deleted too, since it holds up the messages behind it. */
+function UnsentMessageActions({ message }) {
   const { t } = useTranslation();
   const { outbox } = useAccount().session;
+  const { errorMessage, photo, imageUrl } = message;
+  if (!errorMessage && (!photo || imageUrl)) return null;
   return (
     <>
-      <MutedText color={colors.danger} align="right">
-        {message.errorMessage}
-      </MutedText>
+      <FieldError message={errorMessage} />
       <Row gap="lg">
-        <TextButton label={t('common.retry')} onPress={() => outbox.retry(message)} />
+        {errorMessage && (
+          <TextButton label={t('common.retry')} onPress={() => outbox.retry(message)} />
+        )}
         <TextButton
           color={colors.muted}
           label={t('common.delete')}
@@ -83,7 +87,7 @@ export function MessageBubble({ message, status }) {
           isOwn && t(`chat.statuses.${status}`),
         )}
       </MutedText>
-      {status === 'failed' && <FailureActions message={message} />}
+      <UnsentMessageActions message={message} />
     </Column>
   );
 }

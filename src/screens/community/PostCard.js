@@ -34,7 +34,6 @@ export function PostCard({ post }) {
         {photoUrl && <Photo isThumbnail url={photoUrl} style={styles.thumbnail} />}
       </Row>
       <Row align="flex-end">
-        {' '}
         <Row grow wrap justify="space-between" style={styles.metadata}>
           <MutedText variant="caption">
             {joinDetails(post.authorName, formatAge(post.createdAt))}

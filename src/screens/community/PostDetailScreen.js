@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { CommentRow } from './CommentRow.js';
 import { PostArticle } from './PostArticle.js';
@@ -11,6 +10,7 @@ import { FixedScreen } from '../../components/Screen.js';
 import { useAddComment, useComments } from '../../queries/comments.js';
 import { usePost } from '../../queries/posts.js';
 import { colors, tones } from '../../styles/index.js';
+import { showToast } from '../../utils/toast.js';
 
 function PostDetail({ post }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ function PostDetail({ post }) {
 
   async function sendComment(body) {
     await addComment.mutateAsync(body);
-    toast.success(t('comments.posted'));
+    showToast('success', t('comments.posted'));
   }
 
   return (

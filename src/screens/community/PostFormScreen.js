@@ -15,6 +15,7 @@ import {
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { SegmentedField } from '../../components/form/ChoiceFields.js';
+import { DraftNote } from '../../components/form/DraftNote.js';
 import { FormError } from '../../components/form/FormError.js';
 import { SelectField } from '../../components/form/SelectField.js';
 import { TextField } from '../../components/form/TextField.js';
@@ -79,7 +80,7 @@ function PostForm({ post, title, submitLabel }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const savePost = useSavePost(post.id);
-  const { form, control, submit, isSubmitting } = useSchemaForm({
+  const { form, control, submit, isSubmitting, discardDraft } = useSchemaForm({
     schema: formSchema,
     defaultValues: getDefaultValues(post),
     draftKey: `post/${post.id ?? 'new'}`,
@@ -110,6 +111,7 @@ function PostForm({ post, title, submitLabel }) {
         </>
       }
     >
+      <DraftNote onDiscard={discardDraft} />
       <PostFields control={control} photoUploads={photoUploads} />
     </Screen>
   );

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { WorkplacePinField } from './WorkplacePinField.js';
 import { getSeoulDate } from '../../../domain/dates.js';
@@ -9,6 +8,7 @@ import { addRules } from '../../../domain/validation.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { DateTimeField } from '../../components/form/DateTimeField.js';
+import { DraftNote } from '../../components/form/DraftNote.js';
 import { FormError } from '../../components/form/FormError.js';
 import { SelectField } from '../../components/form/SelectField.js';
 import { TextField } from '../../components/form/TextField.js';
@@ -19,6 +19,7 @@ import { TitleBand } from '../../components/TitleBand.js';
 import { useConfig } from '../../queries/config.js';
 import { useJob, useSaveJob } from '../../queries/jobs.js';
 import { useFormatters } from '../../utils/format.js';
+import { showToast } from '../../utils/toast.js';
 import { useNow } from '../../utils/use-now.js';
 import { useAreaOptions, useJobTypeOptions } from '../jobs/job-options.js';
 
@@ -90,13 +91,13 @@ function JobForm({ job, title, submitLabel }) {
   const minimumWageKrw = useConfig().data?.minimumWageKrw;
   const ruleContext = { now, minimumWageKrw, filledCount: job?.filledCount };
 
-  const { form, control, submit, isSubmitting } = useSchemaForm({
+  const { form, control, submit, isSubmitting, discardDraft } = useSchemaForm({
     schema: addRules(jobSchema, (input) => findJobViolations(input, ruleContext)),
     defaultValues: getDefaultValues(job),
     draftKey: `job/${job?.id ?? 'new'}`,
     async onSubmit(input) {
       await saveJob.mutateAsync(input);
-      toast.success(t('common.saved'));
+      showToast('success', t('common.saved'));
       navigation.popTo('MyJobs');
     },
   });
@@ -111,6 +112,7 @@ function JobForm({ job, title, submitLabel }) {
         </>
       }
     >
+      <DraftNote onDiscard={discardDraft} />
       <JobFields form={form} minimumWageKrw={minimumWageKrw} today={getSeoulDate(now)} />
     </Screen>
   );

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { z } from 'zod';
 
 import {
@@ -19,6 +18,7 @@ import { Sheet } from '../../components/Sheet.js';
 import { useAccount } from '../../contexts/auth.js';
 import { useApplyToJob } from '../../queries/applications.js';
 import { useLatestSimApplication } from '../../queries/sim.js';
+import { showToast } from '../../utils/toast.js';
 
 const formSchema = z.preprocess(
   (values) => ({ ...values, phone: values.sharePhone ? values.phone : null }),
@@ -39,7 +39,7 @@ export function ApplySheet({ disclosure, job }) {
     async onSubmit(input) {
       await applyToJob.mutateAsync(input);
       disclosure.close();
-      toast.success(t('apply.sent'));
+      showToast('success', t('apply.sent'));
       navigation.navigate('Applications');
     },
   });

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { REPORT_REASONS } from '../../../domain/reports.js';
 import { Button, TextButton } from '../../components/Button.js';
@@ -10,6 +9,7 @@ import { OptionRow } from '../../components/Selection.js';
 import { Sheet } from '../../components/Sheet.js';
 import { useBlockUser, useReport } from '../../queries/moderation.js';
 import { colors, tones } from '../../styles/index.js';
+import { showToast } from '../../utils/toast.js';
 import { useDisclosure } from '../../utils/use-disclosure.js';
 
 /**
@@ -25,7 +25,7 @@ export function ReportButton({ targetType, targetId, author, onFinished, ...butt
 
   function finishWithMessage(message) {
     sheet.close();
-    toast.success(message);
+    showToast('success', message);
     onFinished?.();
   }
 

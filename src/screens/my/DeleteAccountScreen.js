@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -13,6 +12,7 @@ import { TitleBand } from '../../components/TitleBand.js';
 import { useAccount } from '../../contexts/auth.js';
 import { useDeleteAccount } from '../../queries/account.js';
 import { colors, tones } from '../../styles/index.js';
+import { showToast } from '../../utils/toast.js';
 import { useDisclosure } from '../../utils/use-disclosure.js';
 
 function ConsequenceCard({ title, items, icon, color }) {
@@ -76,7 +76,7 @@ export function DeleteAccountScreen({ navigation }) {
         message={user && t('deletion.confirmMessage', { email: user.email })}
         confirmLabel={t('deletion.confirm')}
         mutation={deletion}
-        onSuccess={() => toast.success(t('deletion.done'))}
+        onSuccess={() => showToast('success', t('deletion.done'))}
       />
     </Screen>
   );

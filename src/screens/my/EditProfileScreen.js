@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { profileSchema } from '../../../domain/account.js';
 import { Button } from '../../components/Button.js';
@@ -12,6 +11,7 @@ import { TitleBand } from '../../components/TitleBand.js';
 import { useAccount } from '../../contexts/auth.js';
 import { useUpdateProfile } from '../../queries/account.js';
 import { useFormatters } from '../../utils/format.js';
+import { showToast } from '../../utils/toast.js';
 import { DisplayNameField } from '../auth/DisplayNameField.js';
 
 export function EditProfileScreen({ navigation }) {
@@ -24,7 +24,7 @@ export function EditProfileScreen({ navigation }) {
     defaultValues: { displayName: user.displayName ?? '' },
     async onSubmit(changes) {
       await updateProfile.mutateAsync(changes);
-      toast.success(t('common.saved'));
+      showToast('success', t('common.saved'));
       navigation.goBack();
     },
   });

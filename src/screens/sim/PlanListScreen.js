@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { CompareSheet } from './CompareSheet.js';
 import { CompareTray } from './CompareTray.js';
@@ -15,6 +14,7 @@ import { FixedScreen } from '../../components/Screen.js';
 import { TitleBand } from '../../components/TitleBand.js';
 import { useConfig } from '../../queries/config.js';
 import { useCarriers, useLatestSimApplication, usePlans } from '../../queries/sim.js';
+import { showToast } from '../../utils/toast.js';
 import { useDisclosure } from '../../utils/use-disclosure.js';
 
 export function PlanListScreen({ navigation }) {
@@ -32,7 +32,7 @@ export function PlanListScreen({ navigation }) {
   function toggleCompared(plan) {
     if (isCompared(plan)) setComparedPlans(comparedPlans.filter(({ id }) => id !== plan.id));
     else if (comparedPlans.length < MAX_COMPARED_PLANS) setComparedPlans([...comparedPlans, plan]);
-    else toast.error(t('sim.compare.limit', { max: MAX_COMPARED_PLANS }));
+    else showToast('error', t('sim.compare.limit', { max: MAX_COMPARED_PLANS }));
   }
 
   function choosePlan(plan) {

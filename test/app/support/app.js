@@ -38,6 +38,10 @@ export async function press(name, role = 'button') {
   await act(async () => fireEvent.press(elements.at(-1)));
 }
 
+export function openTab(name) {
+  return press(name, Platform.OS === 'ios' ? 'button' : 'tab');
+}
+
 export async function typeText(label, text) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
@@ -100,7 +104,7 @@ export async function launchSignedInApp(stateOverrides) {
 }
 
 export async function openIdentityStep() {
-  await press('SIM', 'tab');
+  await openTab('SIM');
   await press(`Choose: ${PLAN.name}`);
   await press(/^I agree/, 'checkbox');
 }

@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
-import getPort from 'get-port';
 
 import { createAppDriver } from './app-driver.js';
+import { createBrowserEnvironment } from './browser-environment.js';
 import { createCardReader } from '../../../server/card-reader/index.js';
 import { insertCatalogue } from '../../support/records.js';
 import { startTestServer } from '../../support/server.js';
@@ -22,16 +22,12 @@ function watchForProblems(page, problems) {
   });
 }
 
-export async function createBrowserEnvironment() {
-  const port = await getPort();
-  return { HOST: '127.0.0.1', PORT: String(port), PUBLIC_URL: `http://127.0.0.1:${port}` };
-}
-
 export const test = base.extend({
   cardReader: [
     async ({}, use) => {
       const cardReader = await createCardReader({ logger: console, workerCount: 1 });
-      await use(cardReader);
+      // A server closes its reader, but this one is shared by the worker's tests.
+      await use({ ...cardReader, close() {} });
       await cardReader.close();
     },
     { scope: 'worker' },
@@ -44,7 +40,7 @@ export const test = base.extend({
     const environment = await createBrowserEnvironment();
     const server = await startTestServer({
       environment,
-      cardReader: { ...cardReader, close() {} },
+      cardReader,
       ...serverOptions,
     });
     await insertCatalogue(server);

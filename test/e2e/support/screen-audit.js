@@ -43,7 +43,7 @@ function findLayoutDefects() {
   ];
 }
 
-async function findAccessibilityViolations(page) {
+export async function findAccessibilityViolations(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))

@@ -7,6 +7,7 @@ import { ARRIVAL_MAX_DAYS_AHEAD, isOpenAt } from '../../../../domain/sim-applica
 import { DateTimeField } from '../../../components/form/DateTimeField.js';
 import { FieldError } from '../../../components/form/FieldFrame.js';
 import { TextField } from '../../../components/form/TextField.js';
+import { useRevealingRef } from '../../../components/form/use-revealing-ref.js';
 import { Column, Divider, Row } from '../../../components/Layout.js';
 import { Hint, WarningNote } from '../../../components/Note.js';
 import { OptionRow } from '../../../components/Selection.js';
@@ -17,7 +18,7 @@ export function PickupPointField({ control, pickupPoints }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'pickupPointId' });
   return (
-    <>
+    <Column ref={useRevealingRef(field.ref)}>
       <Divider />
       {pickupPoints.map((point) => (
         <OptionRow
@@ -30,7 +31,7 @@ export function PickupPointField({ control, pickupPoints }) {
         />
       ))}
       <FieldError message={fieldState.error?.message} />
-    </>
+    </Column>
   );
 }
 

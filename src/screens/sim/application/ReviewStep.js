@@ -14,7 +14,6 @@ import { ErrorNote } from '../../../components/Note.js';
 import { PaymentSheet, playSuccessHaptic } from '../../../components/Payment.js';
 import { MutedText } from '../../../components/Text.js';
 import { useSimDraft } from '../../../contexts/sim-draft.js';
-import { useSubmitSimApplication } from '../../../queries/sim.js';
 import { useFormatters } from '../../../utils/format.js';
 import { useDisclosure } from '../../../utils/use-disclosure.js';
 import { usePlanFactFormatter } from '../plan-facts.js';
@@ -27,17 +26,15 @@ export function ReviewStep({ flow }) {
   const formatPlanFact = usePlanFactFormatter();
   const draft = useSimDraft();
   const paymentSheet = useDisclosure();
-  const submission = useSubmitSimApplication();
   const [values] = useState(() => selectApplicableValues(draft.getValues()));
 
-  const { plan } = flow;
+  const { plan, submission } = flow;
   const feeKrw = plan.activationFeeKrw;
   const input = simApplicationSchema.parse({ ...values, planId: plan.id, expectedFeeKrw: feeKrw });
 
-  function showStatus() {
-    playSuccessHaptic();
+  function showStatus({ state }) {
+    if (state === 'submitted') playSuccessHaptic();
     paymentSheet.close();
-    draft.clearValues();
     navigation.popTo('SimStatus');
   }
 

@@ -9,6 +9,7 @@ import { Column, Row } from '../../../components/Layout.js';
 import { ErrorNote, Hint, PermissionNote, WarningNote } from '../../../components/Note.js';
 import { useConfig } from '../../../queries/config.js';
 import { colors, spacing, tones } from '../../../styles/index.js';
+import { useAnnouncement } from '../../../utils/use-announcement.js';
 import { usePhotoPicker } from '../../../utils/use-photo-picker.js';
 
 function getScanStatus(scanCard) {
@@ -22,6 +23,7 @@ export function ScanPanel({ camera, scanCard, checkConsent, onPhoto }) {
   const photoPicker = usePhotoPicker();
   const config = useConfig().data;
   const status = getScanStatus(scanCard);
+  useAnnouncement(status !== 'idle' && t(`sim.scan.titles.${status}`));
 
   async function choosePhoto() {
     const [photoUri] = await photoPicker.pickPhotoUris(1);

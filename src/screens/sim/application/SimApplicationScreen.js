@@ -13,19 +13,19 @@ import { QueryScreen } from '../../../components/QueryState.js';
 import { Screen } from '../../../components/Screen.js';
 import { TitleBand } from '../../../components/TitleBand.js';
 import { useConfig } from '../../../queries/config.js';
-import { useLatestSimApplication, usePlan } from '../../../queries/sim.js';
+import { useLatestSimApplication, usePlan, useSubmitSimApplication } from '../../../queries/sim.js';
 import { openTabRoot } from '../../../utils/navigation.js';
 import { isPlanAvailable } from '../plan-facts.js';
 
 const STEP_COMPONENTS = [IdentityStep, ContactStep, FulfilmentStep, ReviewStep];
 
-function ApplicationFlow({ plan }) {
+function ApplicationFlow({ plan, submission }) {
   const [{ stepIndex, requestError }, setStep] = useState({ stepIndex: 0 });
   const goToStep = (nextIndex, error) => setStep({ stepIndex: nextIndex, requestError: error });
   useBackInterception(stepIndex > 0, () => goToStep(stepIndex - 1));
 
   const StepComponent = STEP_COMPONENTS[stepIndex];
-  return <StepComponent flow={{ plan, stepIndex, requestError, goToStep }} />;
+  return <StepComponent flow={{ plan, submission, stepIndex, requestError, goToStep }} />;
 }
 
 /** Returns the props of an EmptyState that says why the user cannot apply, or null. */
@@ -55,9 +55,11 @@ function useApplicationBlocker(plan) {
 export function SimApplicationScreen({ route }) {
   const { t } = useTranslation();
   const planQuery = usePlan(route.params.planId);
+  const submission = useSubmitSimApplication();
   const blocker = useApplicationBlocker(planQuery.data);
 
-  if (blocker) {
+  // While the user's own submission runs, a refetch already finds it as an unfinished application.
+  if (blocker && !submission.isPending && !submission.isSuccess) {
     return (
       <Screen header={<TitleBand title={t('sim.applicationTitle')} />}>
         <EmptyState icon="hardware-chip" {...blocker} />
@@ -66,7 +68,7 @@ export function SimApplicationScreen({ route }) {
   }
   return (
     <QueryScreen query={planQuery} title={t('sim.applicationTitle')}>
-      {(plan) => <ApplicationFlow plan={plan} />}
+      {(plan) => <ApplicationFlow plan={plan} submission={submission} />}
     </QueryScreen>
   );
 }

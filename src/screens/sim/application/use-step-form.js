@@ -1,20 +1,17 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { selectApplicableValues } from './draft.js';
 import { findSimViolations } from '../../../../domain/sim-application.js';
 import { addRules } from '../../../../domain/validation.js';
-import { showRequestError } from '../../../components/form/request-error.js';
 import { useSchemaForm } from '../../../components/form/use-schema-form.js';
 import { useSimDraft } from '../../../contexts/sim-draft.js';
 
 /**
  * The form of one step. It starts from the draft and writes every change back to it.
- * `flow` is { plan, stepIndex, requestError, goToStep }; see SimApplicationScreen.
+ * `flow` comes from SimApplicationScreen.
  */
 export function useStepForm(schema, flow) {
-  const { t } = useTranslation();
   const draft = useSimDraft();
   const findViolations = (values) =>
     findSimViolations(values, { plan: flow.plan, now: new Date() });
@@ -35,7 +32,7 @@ export function useStepForm(schema, flow) {
     [subscribe, draft],
   );
 
-  const showError = useEffectEvent((error) => showRequestError(stepForm.form, error, t));
+  const showError = useEffectEvent(stepForm.showRequestError);
   useEffect(() => {
     if (flow.requestError) showError(flow.requestError);
   }, [flow.requestError]);
