@@ -20,11 +20,21 @@ function createPool(workerCount) {
   return workerpool.pool(WORKER_PATH, {
     // Terminating a worker thread during inference aborts the whole process.
     workerType: 'process',
-    minWorkers: workerCount,
+    // No minWorkers: with it, terminating a busy pool starts a replacement that is never stopped.
     maxWorkers: workerCount,
     // Workers parse untrusted images, so they inherit none of the server's secrets.
     forkOpts: { serialization: 'advanced', env: { ORT_DISABLE_TELEMETRY: '1' } },
   });
+}
+
+async function runReadTask(pool, photoBuffer, timeoutMs) {
+  try {
+    return await pool.exec('readCard', [photoBuffer]).timeout(timeoutMs);
+  } catch (error) {
+    // The pool replaces a worker that died while idle only after handing it a task.
+    if (error.message === 'Worker is terminated') return runReadTask(pool, photoBuffer, timeoutMs);
+    throw error;
+  }
 }
 
 function convertPoolError(error) {
@@ -53,7 +63,7 @@ export async function createCardReader({
     if (pendingCount >= workerCount + maxQueueSize) throw new CardReaderError('queue_full');
     pendingCount += 1;
     try {
-      return await pool.exec('readCard', [photoBuffer]).timeout(timeoutMs);
+      return await runReadTask(pool, photoBuffer, timeoutMs);
     } catch (error) {
       throw convertPoolError(error);
     } finally {

@@ -7,7 +7,8 @@ import { CAP_HEIGHT } from '../ocr/glyphs.js';
 import { createLineStrip, cropStrip } from '../ocr/line-strip.js';
 import { recognizeText } from '../ocr/recognize-text.js';
 
-const VISA_CODE_PATTERN = /\([A-H]-?\d{1,2}(?!\d)|[A-H]-\d{1,2}\)|^[A-H]-\d{1,2}(?![\dA-Za-z])/;
+const VISA_CODE_PATTERN =
+  /\([A-H]-?\d{1,2}(?!\d)|[A-H]-\d{1,2}(-\d{1,2})?\)|^[A-H]-\d{1,2}(?![\dA-Za-z])/;
 const VISA_CODE_WIDTH = 3.8 * CAP_HEIGHT;
 const TITLE_PHRASES = ['RESIDENCECARD', 'RESIDENTCARD', 'ALIENREGISTRATION', 'OVERSEASKOREAN'];
 const MAX_TITLE_ERROR_COUNT = 2;

@@ -11,7 +11,7 @@ const NUMBER_MARGIN = 0.2;
 const LINE_SPACING = 1.65;
 const SPOT_WIDTH = 0.6;
 // Gray levels.
-const SATURATED_BACKGROUND = 254;
+const SATURATED_BACKGROUND = 253;
 const UNSATURATED_BACKGROUND = 236;
 const UNFADED_INK = 95;
 const FADED_INK = 140;
@@ -26,8 +26,8 @@ function measureSpotAt(photo, textBox, x, y = 0) {
   });
 }
 
-function isBurntOut({ background, darkest }) {
-  return background >= SATURATED_BACKGROUND && darkest >= INVISIBLE_INK;
+function isBurntOut({ median, darkest }) {
+  return median >= SATURATED_BACKGROUND && darkest >= INVISIBLE_INK;
 }
 
 /** On an evenly white card, the letter beside a blank spot is dark and on white itself. */
@@ -53,8 +53,9 @@ function hasGlareOnLine(photo, textBox) {
       measure(endX - 0.5 * direction * SPOT_WIDTH),
     );
   const hasHiddenLine = (direction) =>
-    isBurntOut(measure(SPOT_WIDTH, direction * LINE_SPACING)) &&
-    isBesideGlare(measure(SPOT_WIDTH / 2));
+    [1, 2, 3, 4].every((step) =>
+      isBurntOut(measure(step * SPOT_WIDTH, direction * LINE_SPACING)),
+    ) && isBesideGlare(measure(SPOT_WIDTH / 2));
   const spots = Array.from({ length: length / SPOT_WIDTH }, (_, index) =>
     measure((index + 0.5) * SPOT_WIDTH),
   );
@@ -92,12 +93,11 @@ export function diagnoseUnreadCard(photo, lineBox) {
   if (isCutOff) return 'cut_off';
 
   const stepX = lineBox.width / lineBox.height / offsets.at(-1);
-  const backgrounds = offsets.flatMap((y) =>
-    offsets.map((x) => measureSpotAt(photo, lineBox, x * stepX, y).background),
+  const spots = offsets.flatMap((y) =>
+    offsets.map((x) => measureSpotAt(photo, lineBox, x * stepX, y)),
   );
   const hasGlare =
-    Math.max(...backgrounds) >= SATURATED_BACKGROUND &&
-    Math.min(...backgrounds) < UNSATURATED_BACKGROUND;
+    spots.some(isBurntOut) && spots.some(({ background }) => background < UNSATURATED_BACKGROUND);
   return hasGlare ? 'glare' : 'blur';
 }
 

@@ -8,7 +8,7 @@ import { recognizeText } from '../ocr/recognize-text.js';
 const NAME_LINE_PATTERN = /^-?[A-Z]+([ '-][A-Z]+)*-?$/;
 const UNREAD_GLYPH_CONFIDENCE = 0.55;
 const SURPLUS_GLYPH_CONFIDENCE = 0.68;
-const TOUCHING_LETTERS_CONFIDENCE = 0.85;
+const TOUCHING_LETTERS_CONFIDENCE = 0.9;
 
 function getGlyphConfidence(strip, characters) {
   if (hasUnreadGlyph(strip, characters)) return UNREAD_GLYPH_CONFIDENCE;

@@ -10,7 +10,7 @@ function parseCountry(steps) {
   if (!match) return { text: null, confidence: 0 };
   // The list of spellings corrects a weak letter, so the mean counts and not the minimum.
   const meanProbability = getMean(characters.map(({ probability }) => probability));
-  return { text: match.code, confidence: meanProbability * (1 - match.errorRate / 2) };
+  return { text: match.code, confidence: Math.sqrt(meanProbability) * (1 - match.errorRate / 2) };
 }
 
 /** The country that a row spells, with its ISO code as `text`, or null. */

@@ -1,8 +1,8 @@
 import { containsVisaCode, endsWithVisaCode } from './card-kind.js';
 import { isUppercaseLatin, removeBracketedText, removeLabel } from './latin-text.js';
 import { readCountry } from './nationality.js';
-import { toPhotoPoint } from '../image/geometry.js';
-import { MIXED_ALPHABET, NAME_ALPHABET, decodeText } from '../ocr/decode-text.js';
+import { containsPoint, toPhotoPoint } from '../image/geometry.js';
+import { MIXED_ALPHABET, NAME_ALPHABET, decodeCharacters, decodeText } from '../ocr/decode-text.js';
 import { CAP_HEIGHT } from '../ocr/glyphs.js';
 import { addLeading, createLineStrip, cropStrip, getTextBox, toStripX } from '../ocr/line-strip.js';
 import { recognizeText } from '../ocr/recognize-text.js';
@@ -16,13 +16,14 @@ const PROBE_WIDTH = 3 * CAP_HEIGHT;
 const LABEL_PATTERN =
   /^.{0,2}NAME$|COUNTRY|REGION$|NATIONALITY|REGISTRATION|STATUS$|^SEX[MF]?$|SPECIMEN/;
 
-/** Reading only the start of a small row is enough to tell a label from a value. */
+/** Reading only the start of a small row is enough to tell a Korean label from a value. */
 async function isSmallLabel(models, strip, numberBox) {
   const { left, right } = strip.span;
   if (strip.box.height > MAX_LABEL_HEIGHT * numberBox.height || right - left < 2 * PROBE_WIDTH)
     return false;
   const probe = cropStrip(strip, { right: left + PROBE_WIDTH });
-  return !isUppercaseLatin(probe, await recognizeText(models, probe));
+  const characters = decodeCharacters(await recognizeText(models, probe), NAME_ALPHABET);
+  return !characters.some(({ symbol, probability }) => /[A-Z]/.test(symbol) && probability > 0.5);
 }
 
 /** Recognizes a row without its label, or returns null if it is only a label. */
@@ -68,6 +69,8 @@ export async function readRows(context, numberBox, rowBoxes) {
 
   for (let index = 0; index < Math.min(rowLimit, rowBoxes.length); index++) {
     const strip = createLineStrip(context.photo, rowBoxes[index]);
+    const isDuplicate = rows.some((row) => containsPoint(row.strip.box, getTextBox(strip)));
+    if (isDuplicate) continue;
     hasVisaCode = country !== null && (await endsWithVisaCode(context.models, strip));
     if (hasVisaCode) break;
     const row = await recognizeValue(context, strip, numberBox);

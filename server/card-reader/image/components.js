@@ -1,25 +1,22 @@
 /** The 4-connected components of `mask`, each as a list of pixel indexes. Clears the mask. */
 export function findComponents(mask, width, minArea) {
   const components = [];
-  const queue = new Int32Array(mask.length);
-  let queueEnd = 0;
-  const visitPixel = (index) => {
+  const visitPixel = (component, index) => {
     if (mask[index] === 0) return;
     mask[index] = 0;
-    queue[queueEnd++] = index;
+    component.push(index);
   };
   for (let start = mask.indexOf(1); start >= 0; start = mask.indexOf(1, start)) {
-    const queueStart = queueEnd;
-    visitPixel(start);
-    for (let position = queueStart; position < queueEnd; position++) {
-      const index = queue[position];
+    const component = [];
+    visitPixel(component, start);
+    for (const index of component) {
       const x = index % width;
-      if (x > 0) visitPixel(index - 1);
-      if (x < width - 1) visitPixel(index + 1);
-      if (index >= width) visitPixel(index - width);
-      if (index + width < mask.length) visitPixel(index + width);
+      if (x > 0) visitPixel(component, index - 1);
+      if (x < width - 1) visitPixel(component, index + 1);
+      if (index >= width) visitPixel(component, index - width);
+      if (index + width < mask.length) visitPixel(component, index + width);
     }
-    if (queueEnd - queueStart >= minArea) components.push(queue.subarray(queueStart, queueEnd));
+    if (component.length >= minArea) components.push(component);
   }
   return components;
 }

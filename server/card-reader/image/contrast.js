@@ -19,7 +19,8 @@ function getLocalExtremes({ pixels, width, height }, cellWidth, cellHeight) {
       const right = Math.min(width, (column + 1) * cellWidth);
       const bottom = Math.min(height, (row + 1) * cellHeight);
       for (let y = row * cellHeight; y < bottom; y++) {
-        for (let x = column * cellWidth; x < right; x++) {
+        // A checkerboard of the pixels is enough: strokes are longer than one pixel.
+        for (let x = column * cellWidth + (y % 2); x < right; x += 2) {
           const value = pixels[y * width + x];
           if (value < minimum) minimum = value;
           if (value > maximum) maximum = value;

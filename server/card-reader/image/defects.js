@@ -20,7 +20,11 @@ export function isNearPhotoEdge(photo, textBox, margin) {
 /** The gray levels of the ink, if any, and of the background in a letter-sized box. */
 export function measureSpot(photo, box) {
   const { pixels } = sampleBox(photo, box, SPOT_SIZE, SPOT_SIZE);
-  return { darkest: getQuantile(pixels, 0.03), background: getQuantile(pixels, 0.75) };
+  return {
+    darkest: getQuantile(pixels, 0.03),
+    median: getQuantile(pixels, 0.5),
+    background: getQuantile(pixels, 0.92),
+  };
 }
 
 /** Whether even the strongest edges of the photo are spread over several thumbnail pixels. */

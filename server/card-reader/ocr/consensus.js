@@ -2,13 +2,19 @@ import { findMaximum, getSum } from '../statistics.js';
 import { CONFIRMATION_VIEWS, recognizeText } from './recognize-text.js';
 
 const CONCLUSIVE_CONFIDENCE = 0.93;
+// The model drops letters far more often than it invents them.
+const LONGER_TEXT_WEIGHT = 2.5;
 
 /**
  * Combines readings of one line. Agreement raises the confidence of the best-supported text, and
  * each confident reading of another text lowers it.
  */
 export function combineReadings(readings) {
-  const getSupport = (subset) => getSum(subset.map(({ confidence }) => confidence ** 3));
+  const getLength = ({ text }) => text?.replace(/[ -]/g, '').length ?? 0;
+  const shortestLength = Math.min(...readings.map(getLength));
+  const getWeight = (reading) =>
+    reading.confidence ** 3 * (getLength(reading) > shortestLength ? LONGER_TEXT_WEIGHT : 1);
+  const getSupport = (subset) => getSum(subset.map(getWeight));
   const getAgreeing = ({ text }) => readings.filter((reading) => reading.text === text);
   const winner = findMaximum(readings, (reading) => getSupport(getAgreeing(reading)));
   const agreeing = getAgreeing(winner);

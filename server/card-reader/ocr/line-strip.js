@@ -25,7 +25,7 @@ import { sampleBox } from '../image/sampling.js';
 
 const MARGIN = 2.5 * CAP_HEIGHT;
 const EXTENSION_WIDTH = 5 * CAP_HEIGHT;
-const MAX_EXTENSION_COUNT = 3;
+const MAX_EXTENSION_COUNT = 5;
 
 function sampleStrip(photo, textBox) {
   const pixelSize = textBox.height / CAP_HEIGHT;
