@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
+import pLimit from 'p-limit';
 import workerpool from 'workerpool';
 
 import { CardReaderError } from './errors.js';
@@ -9,6 +10,7 @@ export { CardReaderError };
 
 const WORKER_PATH = fileURLToPath(new URL('./worker.js', import.meta.url));
 const STARTUP_TIMEOUT_MS = 60_000;
+const SHUTDOWN_TIMEOUT_MS = 3000;
 const MAX_DEFAULT_WORKER_COUNT = 4;
 
 /** Half of the cores, so that the API and PostgreSQL keep the rest. */
@@ -25,16 +27,6 @@ function createPool(workerCount) {
     // Workers parse untrusted images, so they inherit none of the server's secrets.
     forkOpts: { serialization: 'advanced', env: { ORT_DISABLE_TELEMETRY: '1' } },
   });
-}
-
-async function runReadTask(pool, photoBuffer, timeoutMs) {
-  try {
-    return await pool.exec('readCard', [photoBuffer]).timeout(timeoutMs);
-  } catch (error) {
-    // The pool replaces a worker that died while idle only after handing it a task.
-    if (error.message === 'Worker is terminated') return runReadTask(pool, photoBuffer, timeoutMs);
-    throw error;
-  }
 }
 
 function convertPoolError(error) {
@@ -55,25 +47,35 @@ export async function createCardReader({
   timeoutMs = 15_000,
 }) {
   const pool = createPool(workerCount);
+  // Scans wait here and not in workerpool, whose queue stalls when a worker crashes.
+  const enqueueTask = pLimit(workerCount);
   let isAvailable = true;
-  let pendingCount = 0;
+
+  async function runOnWorker(photoBuffer) {
+    if (!isAvailable) throw new CardReaderError('unavailable');
+    try {
+      return await pool.exec('readCard', [photoBuffer]).timeout(timeoutMs);
+    } catch (error) {
+      // The pool replaces a worker that died while idle only after handing it a task.
+      if (error.message === 'Worker is terminated') return runOnWorker(photoBuffer);
+      throw convertPoolError(error);
+    }
+  }
 
   async function readCard(photoBuffer) {
-    if (!isAvailable) throw new CardReaderError('unavailable');
-    if (pendingCount >= workerCount + maxQueueSize) throw new CardReaderError('queue_full');
-    pendingCount += 1;
-    try {
-      return await runReadTask(pool, photoBuffer, timeoutMs);
-    } catch (error) {
-      throw convertPoolError(error);
-    } finally {
-      pendingCount -= 1;
-    }
+    const scanCount = enqueueTask.activeCount + enqueueTask.pendingCount;
+    if (scanCount >= workerCount + maxQueueSize) throw new CardReaderError('queue_full');
+    return enqueueTask(runOnWorker, photoBuffer);
   }
 
   async function close() {
     isAvailable = false;
-    await pool.terminate(true);
+    try {
+      await pool.terminate(true, SHUTDOWN_TIMEOUT_MS);
+    } catch (error) {
+      // A worker that is already dead never confirms its exit.
+      logger.warn({ err: error }, 'A card reader worker did not confirm its exit');
+    }
   }
 
   try {

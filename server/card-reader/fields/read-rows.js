@@ -64,7 +64,6 @@ export async function readRows(context, numberBox, rowBoxes) {
   let country = null;
   let nameRows = [];
   let rowLimit = MAX_ROW_COUNT;
-
   let hasVisaCode = false;
 
   for (let index = 0; index < Math.min(rowLimit, rowBoxes.length); index++) {

@@ -5,7 +5,6 @@ import { sampleBox } from './sampling.js';
 const THUMBNAIL_SIZE = 320;
 const MIN_EDGE_CONTRAST = 12;
 const MIN_SHARPNESS = 0.45;
-const SPOT_SIZE = 14;
 
 /** Whether the photo ends within `margin` line heights of either end of a line of text. */
 export function isNearPhotoEdge(photo, textBox, margin) {
@@ -15,16 +14,6 @@ export function isNearPhotoEdge(photo, textBox, margin) {
       (y) => !containsPoint(getBounds(photo), toPhotoPoint(textBox, x, y * textBox.height)),
     ),
   );
-}
-
-/** The gray levels of the ink, if any, and of the background in a letter-sized box. */
-export function measureSpot(photo, box) {
-  const { pixels } = sampleBox(photo, box, SPOT_SIZE, SPOT_SIZE);
-  return {
-    darkest: getQuantile(pixels, 0.03),
-    median: getQuantile(pixels, 0.5),
-    background: getQuantile(pixels, 0.92),
-  };
 }
 
 /** Whether even the strongest edges of the photo are spread over several thumbnail pixels. */

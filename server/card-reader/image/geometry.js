@@ -41,7 +41,7 @@ export function reverseBox(box) {
 }
 
 /** Where `box` lies relative to the left end of `referenceBox`, in widths of `referenceBox`. */
-export function getRelativePosition(referenceBox, box) {
+function getRelativePosition(referenceBox, box) {
   const start = toLocalPoint(referenceBox, toPhotoPoint(box, -box.width / 2, 0));
   const left = start.x / referenceBox.width + 0.5;
   return { left, right: left + box.width / referenceBox.width, y: start.y / referenceBox.width };

@@ -1,7 +1,7 @@
 import onnxProto from 'onnx-proto';
 
 // PP-OCRv4 was exported with eight scalar operators after most convolutions, a pattern that ONNX
-// Runtime does not fuse. These equivalent rewrites save about a third of the inference time.
+// Runtime does not fuse. They took about a third of the inference time.
 
 const { TensorProto, AttributeProto } = onnxProto.onnx;
 

@@ -19,9 +19,11 @@ async function readModel(modelPath) {
 
 /** `background` and `ink` are the input values that the model's training gave white and black. */
 async function createRunner(model, { background, ink }) {
-  // The pool provides the parallelism; more threads per worker only add contention.
   const session = await InferenceSession.create(ModelProto.encode(model).finish(), {
+    // The pool provides the parallelism; more threads per worker only add contention.
     intraOpNumThreads: 1,
+    // An arena would keep the memory of the largest input for good.
+    enableCpuMemArena: false,
   });
 
   return async function runModel({ pixels, width, height }) {
