@@ -2,7 +2,7 @@
 // provider doubles keep their state when the server is killed.
 import { EventEmitter, once } from 'node:events';
 
-const replies = new EventEmitter();
+const replies = new EventEmitter().setMaxListeners(Infinity);
 let callCount = 0;
 
 process.on('message', (reply) => replies.emit(reply.callId, reply));

@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { buildEnvironment } from './server.js';
 import { waitUntil } from './wait.js';
 
-export const SERVER_ENTRY = fileURLToPath(new URL('../../server/index.js', import.meta.url));
+const SERVER_ENTRY = fileURLToPath(new URL('../../server/index.js', import.meta.url));
 
 const REMOTE_PROVIDERS = fileURLToPath(new URL('../doubles/remote-providers.js', import.meta.url));
 

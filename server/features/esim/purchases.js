@@ -50,20 +50,13 @@ export function createEsimPurchases({ db, providers, ledger, notices, getNow, lo
   }
 
   return {
+    table: 'esimOrders',
     failOrder,
 
     async confirm(trx, payment) {
       const order = await changeState(trx, payment.id, ['pending_payment'], { state: 'paid' });
       // The order failed, or its account was deleted, while the charge was under way.
       if (!order) await ledger.requestRefund(trx, payment.id);
-    },
-
-    discard(trx, payment) {
-      return trx
-        .deleteFrom('esimOrders')
-        .where('paymentId', '=', payment.id)
-        .returning('id')
-        .executeTakeFirstOrThrow();
     },
 
     async deliver(payment) {

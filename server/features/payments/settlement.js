@@ -17,8 +17,8 @@ const createDeclinedError = () => new AppError('payment_declined');
 /**
  * What settlement needs from each kind of purchase.
  * @typedef {object} Purchases
+ * @property {string} table Holds the purchases, each with a `paymentId`.
  * @property {(trx: object, payment: object) => Promise<void>} confirm The charge succeeded.
- * @property {(trx: object, payment: object) => Promise<{ id: string }>} discard It was declined.
  * @property {(payment: object) => Promise<void>} [deliver] Runs while paid but not yet settled.
  * @property {(payment: object) => Promise<void>} [handleUnknownOutcome]
  */
@@ -76,7 +76,11 @@ export function createSettlement({
 
   async function recordDecline(trx, payment) {
     if (!(await ledger.changeState(trx, payment.id, 'pending', {}))) return;
-    const purchase = await purchasesByKind[payment.kind].discard(trx, payment);
+    const purchase = await trx
+      .deleteFrom(purchasesByKind[payment.kind].table)
+      .where('paymentId', '=', payment.id)
+      .returning('id')
+      .executeTakeFirstOrThrow();
     await releaseIdempotencyKey(trx, purchase.id);
     await trx.deleteFrom('payments').where('id', '=', payment.id).execute();
     if (hasBuyerStoppedWaiting(payment)) {

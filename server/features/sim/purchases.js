@@ -23,6 +23,7 @@ export function createSimPurchases({ ledger, notices, getNow }) {
   }
 
   return {
+    table: 'simApplications',
     changeState,
     markSubmitted,
 
@@ -35,14 +36,6 @@ export function createSimPurchases({ ledger, notices, getNow }) {
         // The account was deleted while the charge was under way.
         await ledger.requestRefund(trx, payment.id);
       }
-    },
-
-    discard(trx, payment) {
-      return trx
-        .deleteFrom('simApplications')
-        .where('paymentId', '=', payment.id)
-        .returning('id')
-        .executeTakeFirstOrThrow();
     },
   };
 }

@@ -8,7 +8,7 @@ import { createSingleFlight } from '../../single-flight.js';
 
 // Counted in records, each of which has up to three fields. Background work gets only part of
 // the total, so that it cannot hold up a reader who is waiting.
-export const MAX_PARALLEL_RECORDS = 12;
+const MAX_PARALLEL_RECORDS = 12;
 export const MAX_PARALLEL_BACKGROUND_RECORDS = 4;
 const MAX_QUEUED_RECORDS = 200;
 
