@@ -9,6 +9,14 @@ import { CardReaderError } from './errors.js';
 export { CardReaderError };
 
 const WORKER_PATH = fileURLToPath(new URL('./worker.js', import.meta.url));
+// Workers parse untrusted images, so they inherit none of the server's secrets.
+const WORKER_ENVIRONMENT = {
+  ORT_DISABLE_TELEMETRY: '1',
+  // With these, glibc returns the buffers of a large photo to the system once they are freed.
+  MALLOC_ARENA_MAX: '2',
+  MALLOC_MMAP_THRESHOLD_: String(8 * 2 ** 20),
+  MALLOC_TRIM_THRESHOLD_: String(16 * 2 ** 20),
+};
 const STARTUP_TIMEOUT_MS = 60_000;
 const SHUTDOWN_TIMEOUT_MS = 3000;
 const MAX_DEFAULT_WORKER_COUNT = 4;
@@ -24,8 +32,7 @@ function createPool(workerCount) {
     workerType: 'process',
     // No minWorkers: with it, terminating a busy pool starts a replacement that is never stopped.
     maxWorkers: workerCount,
-    // Workers parse untrusted images, so they inherit none of the server's secrets.
-    forkOpts: { serialization: 'advanced', env: { ORT_DISABLE_TELEMETRY: '1' } },
+    forkOpts: { serialization: 'advanced', env: WORKER_ENVIRONMENT },
   });
 }
 

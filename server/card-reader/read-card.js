@@ -4,6 +4,7 @@ import { findNumberCandidates } from './fields/number-search.js';
 import { readFields } from './fields/read-fields.js';
 import { decodePhoto } from './image/decode-photo.js';
 import { isSameLine, reverseBox } from './image/geometry.js';
+import { MIXED_ALPHABET, decodeCharacters } from './ocr/decode-text.js';
 
 const EMPTY_RESULT = {
   fullName: null,
@@ -14,6 +15,14 @@ const EMPTY_RESULT = {
   hint: null,
 };
 const MIN_NUMBER_CONFIDENCE = 0.8;
+
+/** Upside-down text gives no run of probable letters, so this settles the reading direction. */
+function containsWord(steps) {
+  const symbols = decodeCharacters(steps, MIXED_ALPHABET).map(({ symbol, probability }) =>
+    probability > 0.9 ? symbol : '?',
+  );
+  return /[A-Z]{5}/i.test(symbols.join(''));
+}
 
 /** Reads the front of a residence card. All four fields are null unless every one is certain. */
 export async function readCard(models, photoBuffer) {
@@ -26,7 +35,7 @@ export async function readCard(models, photoBuffer) {
     const number = await readCardNumber(context, box);
     const isLegible = number.confidence >= MIN_NUMBER_CONFIDENCE;
     triedBoxes.push(box);
-    if (isLegible) triedBoxes.push(reverseBox(box));
+    if (isLegible || containsWord(number.steps)) triedBoxes.push(reverseBox(box));
 
     if (isLegible && number.birthDate) {
       const result = await readFields(context, number);

@@ -42,7 +42,7 @@ export async function readFields(context, number) {
   for await (const column of readColumns(context, number.box)) {
     const { nameRows, country, hasVisaCode } = column;
     isCard ||= hasVisaCode || (await hasCardTitle(context, number.box));
-    if (!isCard) continue;
+    if (!isCard) return null;
 
     const hint = findHiddenText(photo, {
       numberBox: number.box,
