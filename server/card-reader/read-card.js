@@ -15,6 +15,12 @@ const EMPTY_RESULT = {
   hint: null,
 };
 const MIN_NUMBER_CONFIDENCE = 0.8;
+const MIN_SUBJECT_NUMBER_WIDTH = 0.18;
+
+/** A number this large is on the photographed document, not on a receipt beside it. */
+function isMainSubject(photo, numberBox) {
+  return numberBox.width > MIN_SUBJECT_NUMBER_WIDTH * Math.max(photo.width, photo.height);
+}
 
 /** Upside-down text gives no run of probable letters, so this settles the reading direction. */
 function containsWord(steps) {
@@ -43,6 +49,8 @@ export async function readCard(models, photoBuffer) {
     } else {
       otherLines.push(number);
     }
+    if (isLegible && isMainSubject(context.photo, number.box))
+      return { ...EMPTY_RESULT, hint: 'no_card' };
   }
   return { ...EMPTY_RESULT, hint: diagnoseMissingNumber(context.photo, otherLines) };
 }

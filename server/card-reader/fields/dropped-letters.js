@@ -1,5 +1,6 @@
 import {
   CAP_HEIGHT,
+  HAIRLINE_INK,
   TEXT_BOTTOM,
   TEXT_TOP,
   findInkRuns,
@@ -11,10 +12,11 @@ import { getSum } from '../statistics.js';
 // The recognizer drops narrow letters, above all a repeated I, and its probabilities do not show it.
 // These checks compare its characters with the ink.
 
-const HAIRLINE_INK = 0.27;
 const MAX_STEM_WIDTH = 0.36 * CAP_HEIGHT;
 const MAX_SERIF_WIDTH = 0.6 * CAP_HEIGHT;
 const MAX_ASYMMETRY = 0.09 * CAP_HEIGHT;
+const DESCENDER_DEPTH = 4;
+const CORRECTED_PROBABILITY = 0.9;
 const RESTORED_CHARACTER = { symbol: 'I', probability: 0.94, spaceProbability: 0.03 };
 // How far from its glyph the model may position a character, in strip pixels.
 const POSITION_TOLERANCE = 5;
@@ -123,5 +125,27 @@ export function hasSurplusGlyph(strip, characters) {
           index >= nextIndex && getDistance(character, glyph) <= UNREAD_DISTANCE,
       );
     return nextIndex === 0;
+  });
+}
+
+/** In many fonts a J differs from an I only by reaching below the baseline. */
+export function correctDescendingStems({ ink, span }, characters) {
+  return characters.map((character, index) => {
+    const neighbors = [characters[index - 1], characters[index + 1]];
+    const hasDescendingNeighbor = neighbors.some((neighbor) =>
+      /[JQ(]/.test(neighbor?.symbol ?? ''),
+    );
+    const isDoubtfulStem =
+      'IJ'.includes(character.symbol) && character.probability < CORRECTED_PROBABILITY;
+    if (!isDoubtfulStem || hasDescendingNeighbor) return character;
+    const stemSpan = {
+      left: Math.round(character.x - UNREAD_DISTANCE),
+      right: Math.round(Math.min(span.right, character.x + UNREAD_DISTANCE)),
+    };
+    const hasDescender =
+      getInkedRowShare(ink, stemSpan, TEXT_BOTTOM, TEXT_BOTTOM + DESCENDER_DEPTH) === 1;
+    return hasDescender
+      ? { ...character, symbol: 'J', probability: CORRECTED_PROBABILITY }
+      : character;
   });
 }

@@ -1,8 +1,14 @@
-import { hasSurplusGlyph, hasUnreadGlyph, restoreDroppedStems } from './dropped-letters.js';
+import {
+  correctDescendingStems,
+  hasSurplusGlyph,
+  hasUnreadGlyph,
+  restoreDroppedStems,
+} from './dropped-letters.js';
 import { removeBracketedText } from './latin-text.js';
 import { getSpaceProbabilities } from './word-spaces.js';
-import { confirmReading } from '../ocr/consensus.js';
+import { MIN_CONFIDENCE, confirmReading } from '../ocr/consensus.js';
 import { NAME_ALPHABET, decodeCharacters, getLowestProbability } from '../ocr/decode-text.js';
+import { refitStrip } from '../ocr/line-strip.js';
 import { recognizeText } from '../ocr/recognize-text.js';
 
 const NAME_LINE_PATTERN = /^-?[A-Z]+([ '-][A-Z]+)*-?$/;
@@ -17,7 +23,10 @@ function getGlyphConfidence(strip, characters) {
 }
 
 function parseNameLine(strip, steps) {
-  const characters = restoreDroppedStems(strip, decodeCharacters(steps, NAME_ALPHABET));
+  const characters = restoreDroppedStems(
+    strip,
+    correctDescendingStems(strip, decodeCharacters(steps, NAME_ALPHABET)),
+  );
   if (characters.length === 0) return { text: '', confidence: 0 };
 
   let text = characters[0].symbol;
@@ -51,9 +60,17 @@ export function joinNameLines(lines) {
   return lines.join(' ').replace(/ ?- ?/g, '-');
 }
 
-export async function readName(models, rows) {
+/** A doubtful line is often badly fitted rather than illegible. */
+async function readOrRefitNameLine({ models, photo }, row) {
+  const reading = await readNameLine(models, row);
+  if (reading.confidence >= MIN_CONFIDENCE) return reading;
+  const strip = refitStrip(photo, row.strip);
+  return readNameLine(models, { strip, steps: await recognizeText(models, strip) });
+}
+
+export async function readName(context, rows) {
   const lines = [];
-  for (const row of rows) lines.push(await readNameLine(models, row));
+  for (const row of rows) lines.push(await readOrRefitNameLine(context, row));
   const text = joinNameLines(lines.map((line) => line.text));
   const isComplete = /^[A-Z].*[A-Z]$/.test(text);
   return { text, confidence: isComplete ? Math.min(...lines.map((line) => line.confidence)) : 0 };

@@ -1,22 +1,21 @@
 import { rankNumberCandidates } from './number-candidates.js';
 import { findNumberPatterns } from './number-pattern.js';
-import { isBlurred } from '../image/defects.js';
 import { getBounds } from '../image/geometry.js';
 import { detectText } from '../ocr/detect-text.js';
 import { addLeading } from '../ocr/line-strip.js';
 
 const MAX_COARSE_SIDE_LENGTH = 1150;
-const PATTERN_CANDIDATE_COUNT = 5;
+const PATTERN_CANDIDATE_COUNT = 4;
 // Where the binarization threshold lies between ink (0) and background (1). A high one keeps thin
 // strokes whole at low resolution; a low one keeps blurred digits apart.
 const PATTERN_PASSES = [
   { levelOffset: 0, thresholdPosition: 0.58 },
-  { levelOffset: 0, thresholdPosition: 0.42 },
   { levelOffset: -1, thresholdPosition: 0.58 },
   { levelOffset: -1, thresholdPosition: 0.42 },
 ];
-const DETECTOR_PIXEL_COUNTS = [220_000, 600_000];
-const DETECTOR_CANDIDATE_COUNT = 8;
+const DETECTOR_PIXEL_COUNT = 520_000;
+const MAX_DETECTOR_SCALE = 1;
+const DETECTOR_CANDIDATE_COUNT = 6;
 
 /** Yields the boxes that may hold the number, from the cheapest search to the most thorough. */
 export async function* findNumberCandidates(context) {
@@ -29,10 +28,10 @@ export async function* findNumberCandidates(context) {
     const boxes = findNumberPatterns(photo, coarseLevel + levelOffset, thresholdPosition);
     yield* boxes.slice(0, PATTERN_CANDIDATE_COUNT).map(addLeading);
   }
-  for (const pixelCount of DETECTOR_PIXEL_COUNTS) {
-    const scale = Math.sqrt(pixelCount / (photo.width * photo.height));
-    const boxes = await detectText(context, getBounds(photo), scale);
-    yield* rankNumberCandidates(photo, boxes).slice(0, DETECTOR_CANDIDATE_COUNT);
-    if (isBlurred(photo)) return;
-  }
+  const scale = Math.min(
+    MAX_DETECTOR_SCALE,
+    Math.sqrt(DETECTOR_PIXEL_COUNT / (photo.width * photo.height)),
+  );
+  const boxes = await detectText(context, getBounds(photo), scale);
+  yield* rankNumberCandidates(photo, boxes).slice(0, DETECTOR_CANDIDATE_COUNT);
 }

@@ -4,9 +4,8 @@ import { diagnoseUnreadCard, findHiddenText } from './hints.js';
 import { readName } from './name.js';
 import { readRows } from './read-rows.js';
 import { findMissedNameRow, isLeftAligned, scanRowStarts, sortRows } from './scan-rows.js';
+import { MIN_CONFIDENCE } from '../ocr/consensus.js';
 import { getTextBox } from '../ocr/line-strip.js';
-
-const MIN_CONFIDENCE = 0.75;
 
 function getNameBoxes({ nameRows }) {
   return nameRows.map(({ strip }) => getTextBox(strip));
@@ -21,13 +20,12 @@ async function readColumn(context, numberBox, rowBoxes) {
     : column;
 }
 
-/** Yields the column as found by the fast scan, if it is left-aligned, then by the detector. */
-async function* readColumns(context, numberBox) {
+/** The fast scan can be trusted only on a left-aligned column; otherwise the detector finds the rows. */
+async function findColumn(context, numberBox) {
   const column = await readColumn(context, numberBox, scanRowStarts(context.photo, numberBox));
   if (column && isLeftAligned(numberBox, [...getNameBoxes(column), column.country.box]))
-    yield column;
-  const detectedColumn = await readColumn(context, numberBox, await detectRows(context, numberBox));
-  if (detectedColumn) yield detectedColumn;
+    return column;
+  return readColumn(context, numberBox, await detectRows(context, numberBox));
 }
 
 /**
@@ -35,37 +33,28 @@ async function* readColumns(context, numberBox) {
  * the number is not on a residence card.
  */
 export async function readFields(context, number) {
-  const { models, photo } = context;
-  let bestConfidence = 0;
-  let isCard = false;
+  const { photo } = context;
+  const column = await findColumn(context, number.box);
+  if (!column?.hasVisaCode && !(await hasCardTitle(context, number.box))) return null;
+  if (!column) return { hint: diagnoseUnreadCard(photo, number.box) };
 
-  for await (const column of readColumns(context, number.box)) {
-    const { nameRows, country, hasVisaCode } = column;
-    isCard ||= hasVisaCode || (await hasCardTitle(context, number.box));
-    if (!isCard) return null;
+  const { nameRows, country } = column;
+  const hint = findHiddenText(photo, {
+    numberBox: number.box,
+    nameBoxes: getNameBoxes(column),
+    countryBox: country.box,
+  });
+  if (hint) return { hint };
 
-    const hint = findHiddenText(photo, {
-      numberBox: number.box,
-      nameBoxes: getNameBoxes(column),
-      countryBox: country.box,
-    });
-    if (hint) return { confidence: 0, hint };
-
-    const name = await readName(models, nameRows);
-    const confidence = Math.min(1, number.confidence, country.confidence, name.confidence);
-    if (confidence >= MIN_CONFIDENCE) {
-      return {
-        fullName: name.text,
-        idNumber: number.text,
-        nationality: country.text,
-        birthDate: number.birthDate,
-        confidence,
-      };
-    }
-    bestConfidence = Math.max(bestConfidence, confidence);
-  }
-  isCard ||= await hasCardTitle(context, number.box);
-  return isCard
-    ? { confidence: bestConfidence, hint: diagnoseUnreadCard(photo, number.box) }
-    : null;
+  const name = await readName(context, nameRows);
+  const confidence = Math.min(1, number.confidence, country.confidence, name.confidence);
+  if (confidence < MIN_CONFIDENCE)
+    return { confidence, hint: diagnoseUnreadCard(photo, number.box) };
+  return {
+    fullName: name.text,
+    idNumber: number.text,
+    nationality: country.text,
+    birthDate: number.birthDate,
+    confidence,
+  };
 }

@@ -4,7 +4,7 @@ import { readCountry } from './nationality.js';
 import { containsPoint, toPhotoPoint } from '../image/geometry.js';
 import { MIXED_ALPHABET, NAME_ALPHABET, decodeCharacters, decodeText } from '../ocr/decode-text.js';
 import { CAP_HEIGHT } from '../ocr/glyphs.js';
-import { addLeading, createLineStrip, cropStrip, getTextBox, toStripX } from '../ocr/line-strip.js';
+import { createLineStrip, cropStrip, getTextBox, refitStrip, toStripX } from '../ocr/line-strip.js';
 import { recognizeText } from '../ocr/recognize-text.js';
 
 const MAX_LATIN_ROW_COUNT = 4;
@@ -41,11 +41,8 @@ async function recognizeValue({ models, photo }, strip, numberBox) {
   if (valueStrip === strip) return { strip, steps };
 
   // The label distorted the fit of the baseline and the height.
-  const valueBox = getTextBox(valueStrip);
-  const refittedStrip = createLineStrip(photo, addLeading(valueBox));
-  const valueX = toStripX(refittedStrip, toPhotoPoint(valueBox, -valueBox.width / 2, 0));
-  const croppedStrip = cropStrip(refittedStrip, { left: valueX - CAP_HEIGHT / 5 });
-  return { strip: croppedStrip, steps: await recognizeText(models, croppedStrip) };
+  const refittedStrip = refitStrip(photo, valueStrip);
+  return { strip: refittedStrip, steps: await recognizeText(models, refittedStrip) };
 }
 
 function isLatinValue({ strip, steps }) {

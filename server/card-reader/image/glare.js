@@ -3,12 +3,14 @@ import { translateBox } from './geometry.js';
 import { sampleBox } from './sampling.js';
 
 const SPOT_RASTER_SIZE = 14;
+const SPOTS_PAST_END = [1, 2, 3, 4];
 // In line heights.
 const LINE_SPACING = 1.65;
 const SPOT_WIDTH = 0.6;
 // Gray levels.
 const SATURATED_BACKGROUND = 253;
 const UNSATURATED_BACKGROUND = 236;
+const UNLIT_BACKGROUND = 222;
 const UNFADED_INK = 95;
 const FADED_INK = 140;
 const INVISIBLE_INK = 243;
@@ -37,12 +39,22 @@ function isBesideGlare({ background, darkest }) {
   return darkest > FADED_INK || background < UNSATURATED_BACKGROUND;
 }
 
-/** Whether the ink, fading as it does toward `outerSpot`, would be invisible a word space further. */
-function isFadingOut(innerSpot, outerSpot) {
-  const extrapolatedInk = outerSpot.darkest + 1.3 * (outerSpot.darkest - innerSpot.darkest);
-  // A white spot this near to unaffected letters has a hard edge, where ink vanishes without fading.
-  const hasHardEdge = innerSpot.darkest < UNFADED_INK && innerSpot.background < INVISIBLE_INK;
-  return extrapolatedInk >= INVISIBLE_INK || hasHardEdge;
+/**
+ * Whether letters would be invisible just past the end of a line. `measureInward` gives the spot at
+ * a number of spot widths from that end.
+ */
+function isFadingOut(measureInward) {
+  const lastInk = measureInward(0).darkest;
+  // Two distances, because either may fall on a word space.
+  const hasSteepFade = [2, 4].some((distance) => {
+    const fadePerSpot = (lastInk - measureInward(distance).darkest) / distance;
+    return lastInk + SPOTS_PAST_END.length * fadePerSpot >= INVISIBLE_INK;
+  });
+  // At the hard edge of a reflection, ink vanishes without fading.
+  const { darkest, background } = measureInward(2);
+  const hasHardEdge =
+    background < UNLIT_BACKGROUND || (darkest < UNFADED_INK && background < INVISIBLE_INK);
+  return hasSteepFade || hasHardEdge;
 }
 
 /** Whether glare may have erased letters in, beside, above or below a line of text. */
@@ -50,11 +62,8 @@ export function hasGlareOnLine(photo, textBox) {
   const length = textBox.width / textBox.height;
   const measure = (x, y) => measureSpot(photo, textBox, x, y);
   const hasHiddenEnd = (endX, direction) =>
-    [1, 2, 3, 4].some((step) => isSaturated(measure(endX + direction * step * SPOT_WIDTH))) &&
-    isFadingOut(
-      measure(endX - 2.5 * direction * SPOT_WIDTH),
-      measure(endX - 0.5 * direction * SPOT_WIDTH),
-    );
+    SPOTS_PAST_END.some((step) => isSaturated(measure(endX + direction * step * SPOT_WIDTH))) &&
+    isFadingOut((distance) => measure(endX - direction * (distance + 0.5) * SPOT_WIDTH));
   const hasHiddenLine = (direction) =>
     [1, 2, 3, 4].every((step) =>
       isSaturated(measure(step * SPOT_WIDTH, direction * LINE_SPACING)),

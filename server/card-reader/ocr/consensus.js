@@ -1,6 +1,8 @@
 import { findMaximum, getSum } from '../statistics.js';
 import { CONFIRMATION_VIEWS, recognizeText } from './recognize-text.js';
 
+/** Below this, no field is filled. */
+export const MIN_CONFIDENCE = 0.75;
 const CONCLUSIVE_CONFIDENCE = 0.93;
 // The model drops letters far more often than it invents them.
 const LONGER_TEXT_WEIGHT = 2.5;

@@ -8,8 +8,12 @@ export const CAP_HEIGHT = 28;
 export const STRIP_HEIGHT = 56;
 export const TEXT_TOP = (STRIP_HEIGHT - CAP_HEIGHT) / 2;
 export const TEXT_BOTTOM = TEXT_TOP + CAP_HEIGHT;
+export const HAIRLINE_INK = 0.27;
 export const MAX_WORD_GAP = 1.7 * CAP_HEIGHT;
 
+// Smaller than MAX_WORD_GAP, because a label may stand before the text.
+const MAX_LEADING_GAP = 0.7 * CAP_HEIGHT;
+const MAX_ARM_LENGTH = 10;
 const INK_THRESHOLD = 0.5;
 const FAINT_INK_THRESHOLD = 0.35;
 const STROKES_PER_LETTER = 1.6;
@@ -56,7 +60,8 @@ export function getInkedRowShare(ink, span, top, bottom) {
  * Letters that touch share one run.
  */
 export function findGlyphs(ink, detectedSpan) {
-  const runs = findInkRuns(getColumnProfile(ink, TEXT_TOP, TEXT_BOTTOM));
+  const profile = getColumnProfile(ink, TEXT_TOP, TEXT_BOTTOM);
+  const runs = findInkRuns(profile);
   const isDetected = ({ left, right }) =>
     right > detectedSpan.left + CAP_HEIGHT / 3 && left < detectedSpan.right - CAP_HEIGHT / 3;
   // The edge of the portrait or of the card crosses the whole strip, unlike a letter.
@@ -66,10 +71,15 @@ export function findGlyphs(ink, detectedSpan) {
   let first = runs.findIndex(isDetected);
   let last = runs.findLastIndex(isDetected);
   if (first < 0) return [];
-  while (first > 0 && getGapAfter(first - 1) < CAP_HEIGHT / 2 && !isEdge(runs[first - 1]))
+  while (first > 0 && getGapAfter(first - 1) < MAX_LEADING_GAP && !isEdge(runs[first - 1]))
     first -= 1;
   while (last < runs.length - 1 && getGapAfter(last) < MAX_WORD_GAP && !isEdge(runs[last + 1]))
     last += 1;
+
+  // The thin arm that ends an L, E or F is fainter than the stem.
+  const lastRun = runs[last];
+  const armLimit = lastRun.right + MAX_ARM_LENGTH;
+  while (lastRun.right < armLimit && profile[lastRun.right] > HAIRLINE_INK) lastRun.right += 1;
   return runs.slice(first, last + 1);
 }
 

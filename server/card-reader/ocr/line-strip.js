@@ -8,7 +8,13 @@ import {
   findGlyphs,
 } from './glyphs.js';
 import { isNearPhotoEdge } from '../image/defects.js';
-import { containsPoint, getBounds, sliceBox, toLocalPoint } from '../image/geometry.js';
+import {
+  containsPoint,
+  getBounds,
+  sliceBox,
+  toLocalPoint,
+  toPhotoPoint,
+} from '../image/geometry.js';
 import { extractLineInk } from '../image/line-ink.js';
 import { sampleBox } from '../image/sampling.js';
 
@@ -110,4 +116,12 @@ export function cropStrip(strip, { left = strip.span.left, right = strip.span.ri
     glyphs,
     span: { left: glyphs[0]?.left ?? left, right: glyphs.at(-1)?.right ?? left },
   };
+}
+
+/** Samples the text of `strip` again, with the baseline and height fitted to that text alone. */
+export function refitStrip(photo, strip) {
+  const textBox = getTextBox(strip);
+  const refittedStrip = createLineStrip(photo, addLeading(textBox));
+  const textX = toStripX(refittedStrip, toPhotoPoint(textBox, -textBox.width / 2, 0));
+  return cropStrip(refittedStrip, { left: textX - CAP_HEIGHT / 5 });
 }
