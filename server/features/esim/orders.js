@@ -64,12 +64,13 @@ export function createEsimOrders({
   return {
     async list(user, { cursor }) {
       const page = await fetchPage(selectOrders(user), { sortKeys: SORT_KEYS, cursor });
-      const rows = await Promise.all(page.items.map(esimUsage.refreshOrder));
+      const rows = await esimUsage.refreshOrders(page.items);
       return { ...page, items: rows.map(presentOrder) };
     },
 
     async get(user, id) {
-      return presentOrder(await esimUsage.refreshOrder(await getRow(user, id)));
+      const [row] = await esimUsage.refreshOrders([await getRow(user, id)]);
+      return presentOrder(row);
     },
 
     /** Resolves to the order, which is still unsettled if a provider's outcome is unknown. */

@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 
-import { DAY_MS } from '../../../domain/dates.js';
 import { USABLE_ESIM_STATES } from '../../../domain/esim.js';
 
 export function createEsimUsage({ db, providers, getNow, logger }) {
+  const hasEnded = ({ expiresAt }) => expiresAt !== null && Date.parse(expiresAt) <= getNow();
+
   async function fetchUsage({ id, iccid }) {
     try {
-      return await providers.esim?.usage(iccid);
+      return { id, ...(await providers.esim.usage(iccid)) };
     } catch (error) {
       logger.warn({ err: error, orderId: id }, 'eSIM usage refresh failed');
       return undefined;
@@ -14,34 +15,40 @@ export function createEsimUsage({ db, providers, getNow, logger }) {
   }
 
   /** The first usage seen makes an order active and starts its days. */
-  function buildUsageChanges(order, usage) {
+  async function storeUsage(readings) {
+    if (readings.length === 0) return [];
     const now = getNow();
-    const changes = { ...usage, usageCheckedAt: now };
-    if (usage.usedMb === 0) return changes;
-    const expiresAt = new Date(now.getTime() + order.days * DAY_MS);
-    return { ...changes, state: 'active', expiresAt: sql`coalesce(expires_at, ${expiresAt})` };
-  }
-
-  async function updateUsableOrder(order, changes) {
-    const updated = await db
-      .updateTable('esimOrders')
-      .set(changes)
-      .where('id', '=', order.id)
-      .where('state', 'in', USABLE_ESIM_STATES)
-      .returning(['state', 'usedMb', 'totalMb', 'expiresAt', 'usageCheckedAt'])
-      .executeTakeFirst();
-    return { ...order, ...updated };
+    const { rows } = await sql`
+      update esim_orders set
+        used_mb = reading."usedMb",
+        total_mb = reading."totalMb",
+        usage_checked_at = ${now},
+        state = case when reading."usedMb" > 0 then 'active' else state end,
+        expires_at = coalesce(
+          expires_at,
+          case when reading."usedMb" > 0 then ${now}::timestamptz + days * interval '1 day' end
+        )
+      from jsonb_to_recordset(${JSON.stringify(readings)})
+        as reading (id uuid, "usedMb" integer, "totalMb" integer)
+      where esim_orders.id = reading.id and state = any(${USABLE_ESIM_STATES})
+      returning esim_orders.id, state, used_mb, total_mb, expires_at, usage_checked_at
+    `.execute(db);
+    return rows;
   }
 
   return {
-    /** Resolves to the order with fresh figures, or with its old ones if the provider fails. */
-    async refreshOrder(order) {
-      if (!USABLE_ESIM_STATES.includes(order.state)) return order;
-      if (order.expiresAt && Date.parse(order.expiresAt) <= getNow()) {
-        return updateUsableOrder(order, { state: 'expired' });
-      }
-      const usage = await fetchUsage(order);
-      return usage ? updateUsableOrder(order, buildUsageChanges(order, usage)) : order;
+    /** Resolves to the orders with fresh figures, or with old ones where the provider fails. */
+    async refreshOrders(storedOrders) {
+      // An order can end between two runs of `expireOrders`.
+      const orders = storedOrders.map((order) =>
+        hasEnded(order) ? { ...order, state: 'expired' } : order,
+      );
+      if (!providers.esim) return orders;
+
+      const usableOrders = orders.filter(({ state }) => USABLE_ESIM_STATES.includes(state));
+      const readings = await Promise.all(usableOrders.map(fetchUsage));
+      const updates = await storeUsage(readings.filter(Boolean));
+      return orders.map((order) => ({ ...order, ...updates.find(({ id }) => id === order.id) }));
     },
 
     async expireOrders() {
