@@ -34,7 +34,14 @@ async function startEmptyQueue(t) {
 const application = await applyAsNewMember({ fullName: 'TRAN VAN DUC' });
 await applyAsNewMember({ fullName: 'SATO HARUKA' });
 
-for (const search of ['tran van duc', 'Đức', 'Đức Trần'.normalize('NFD'), 'ＤＵＣ']) {
+for (const search of [
+  'tran van duc',
+  'Đức',
+  'Đức Trần'.normalize('NFD'),
+  'ＤＵＣ',
+  'du',
+  'vanduc',
+]) {
   test(`searching for "${search}" finds TRAN VAN DUC`, async () => {
     assert.deepEqual((await searchQueue(search)).listTexts('.row-link'), ['TRAN VAN DUC']);
   });

@@ -32,9 +32,15 @@ export function normalizePickupCode(text) {
   return compactCode(text).replace(/^(?:DC)?(\w{6})$/, 'DC-$1');
 }
 
+/** The trigram index finds fewer than three letters only at the start of a word. */
+function buildWordPattern(word) {
+  const key = buildSearchKey(word);
+  return buildContainsPattern(key.length < 3 ? ` ${key}` : key);
+}
+
 /** Matches the pickup code, or a name that has all the words in any order. */
 function filterBySearch(query, search) {
-  const patterns = search.split(/[ ,]+/).map((word) => buildContainsPattern(buildSearchKey(word)));
+  const patterns = search.split(/[ ,]+/).map(buildWordPattern);
   return query.where(({ eb, and, or }) =>
     or([
       eb('pickupCode', '=', normalizePickupCode(search)),

@@ -43,6 +43,11 @@ const IDENTIFYING_COLUMNS = [
   'reason',
 ];
 
+/** The name without spaces, then each word after a space, so that both can be searched. */
+function buildNameSearchKey(fullName) {
+  return [fullName, ...fullName.split(/[ -]/)].map(buildSearchKey).join(' ');
+}
+
 function lockUnfinished(trx, userId) {
   return trx
     .selectFrom('simApplications')
@@ -113,7 +118,7 @@ export function createSimApplications({
       plan,
       paymentId,
       fullName: input.fullName,
-      nameSearchKey: buildSearchKey(input.fullName),
+      nameSearchKey: buildNameSearchKey(input.fullName),
       idType: input.idType,
       idNumberEnc: keys.encryptIdNumber(input.idNumber, id),
       idNumberMasked: maskIdNumber(input.idType, input.idNumber),
