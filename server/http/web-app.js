@@ -34,6 +34,7 @@ export async function registerWebApp(app, { settings }) {
   addSecurityHeaders(app, settings, { directives: buildDirectives(settings) });
   await app.register(fastifyStatic, {
     root: settings.webBuildDirectory,
+    preCompressed: true,
     cacheControl: false,
     setHeaders: setCacheHeaders,
     suppressWarning: true,

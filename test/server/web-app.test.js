@@ -3,6 +3,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 
 import { expectError, getRecord, setUpServer } from './fixture.js';
 import { createClient } from '../support/client.js';
@@ -15,6 +16,7 @@ const webBuildDirectory = await mkdtemp(path.join(tmpdir(), 'dochak-web-'));
 after(() => rm(webBuildDirectory, { recursive: true }));
 await writeFile(path.join(webBuildDirectory, 'index.html'), INDEX_HTML);
 await writeFile(path.join(webBuildDirectory, BUNDLE_NAME), BUNDLE);
+await writeFile(path.join(webBuildDirectory, `${BUNDLE_NAME}.gz`), gzipSync(BUNDLE));
 
 async function createBrowser(environment) {
   return createClient(await setUpServer({ settings: { webBuildDirectory }, environment }));
