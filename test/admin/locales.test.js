@@ -1,6 +1,4 @@
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import { test } from 'node:test';
 
 import { ESIM_STATES } from '../../domain/esim.js';
@@ -13,24 +11,12 @@ import { SIM_STATES } from '../../domain/sim-states.js';
 import { CATALOGUES } from '../../server/admin/catalogue/definitions.js';
 import { ADMIN_MESSAGES } from '../../server/admin/locales/index.js';
 import { LOGGED_ACTIONS, STATES_BY_FILTER } from '../../server/admin/sim/queries.js';
+import { flattenMessages, listMessageVariables, readSource } from '../support/messages.js';
 
-const ADMIN_DIRECTORY = path.join(import.meta.dirname, '../../server/admin');
-
-const source = readdirSync(ADMIN_DIRECTORY, { recursive: true })
-  .filter((file) => /\.(?:js|eta)$/.test(file) && !file.startsWith('locales'))
-  .map((file) => readFileSync(path.join(ADMIN_DIRECTORY, file), 'utf8'))
-  .join('\n');
+const source = readSource('server/admin');
 
 function findInSource(pattern) {
   return [...source.matchAll(pattern)].map(([, capture]) => capture);
-}
-
-function flattenMessages(messages, prefix = '') {
-  return Object.entries(messages).flatMap(([key, value]) =>
-    typeof value === 'string'
-      ? [[prefix + key, value]]
-      : flattenMessages(value, `${prefix}${key}.`),
-  );
 }
 
 const CATALOGUE_NAMES = CATALOGUES.map(({ name }) => name);
@@ -76,7 +62,8 @@ for (const [language, messages] of Object.entries(ADMIN_MESSAGES)) {
 }
 
 test('each message has the same variables in both languages', () => {
-  const listVariables = (messages) =>
-    flattenMessages(messages).map(([key, text]) => [key, text.match(/\{\{\w+\}\}/g)?.sort()]);
-  assert.deepEqual(listVariables(ADMIN_MESSAGES.ko), listVariables(ADMIN_MESSAGES.en));
+  assert.deepEqual(
+    listMessageVariables(ADMIN_MESSAGES.ko),
+    listMessageVariables(ADMIN_MESSAGES.en),
+  );
 });

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { readdir, readFile } from 'node:fs/promises';
-import path from 'node:path';
 import { test } from 'node:test';
 
 import { ERROR_STATUS_BY_CODE } from '../../domain/errors.js';
 import { LANGUAGES } from '../../domain/languages.js';
 import { VALIDATION_MESSAGES } from '../../domain/locales/index.js';
 import { SERVER_MESSAGES } from '../../server/locales/index.js';
+import { flattenMessages, readSource } from '../support/messages.js';
 
 // The calls that name a text, with the group in which each looks its key up.
 const KEY_REFERENCES = [
@@ -16,27 +15,16 @@ const KEY_REFERENCES = [
   ['validation.', /(?:createRule\(|rule: |createFieldError\([^,]+, )'(\w+)'/g],
 ];
 
-async function readSources(directoryName) {
-  const directory = path.join(import.meta.dirname, '../..', directoryName);
-  const names = await readdir(directory, { recursive: true });
-  const sourceNames = names.filter((name) => name.endsWith('.js') && !name.includes('locales'));
-  return Promise.all(sourceNames.map((name) => readFile(path.join(directory, name), 'utf8')));
-}
-
 function getTextsByKey(language) {
   const groups = { ...SERVER_MESSAGES[language], validation: VALIDATION_MESSAGES[language] };
-  return new Map(
-    Object.entries(groups).flatMap(([group, texts]) =>
-      Object.entries(texts).map(([key, text]) => [`${group}.${key}`, text]),
-    ),
-  );
+  return new Map(flattenMessages(groups));
 }
 
 function listPlaceholders(textsByKey) {
   return new Map([...textsByKey].map(([key, text]) => [key, new Set(text.match(/{{.+?}}/g))]));
 }
 
-const source = (await Promise.all(['server', 'domain'].map(readSources))).flat().join('\n');
+const source = readSource('server') + readSource('domain');
 const englishTexts = getTextsByKey('en');
 
 for (const language of LANGUAGES.filter((code) => code !== 'en')) {
