@@ -19,7 +19,7 @@ export default {
   passportNumber: '护照号码为 5 至 12 位字母和数字。',
   birthDateMismatch: '与证件号码的前 6 位不一致。',
   passportNotAccepted: '此套餐需要外国人登录证。',
-  consent: '请先同意我们使用您的证件号码。',
+  consent: '请先同意我们使用你的证件号码。',
   postcode: '请输入 5 位韩国邮政编码。',
   koreanAddress: '请输入包含道路名和门牌号的韩国地址。',
   minimumWage: '时薪不得低于最低工资 ₩{{min, number}}。',
