@@ -49,8 +49,9 @@ export async function readCard(models, photoBuffer) {
     } else {
       otherLines.push(number);
     }
-    if (isLegible && isMainSubject(context.photo, number.box))
+    if (isLegible && isMainSubject(context.photo, number.box)) {
       return { ...EMPTY_RESULT, hint: 'no_card' };
+    }
   }
   return { ...EMPTY_RESULT, hint: diagnoseMissingNumber(context.photo, otherLines) };
 }

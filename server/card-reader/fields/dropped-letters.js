@@ -9,7 +9,7 @@ import {
 } from '../ocr/glyphs.js';
 import { getSum } from '../statistics.js';
 
-// The recognizer drops narrow letters, above all a repeated I, and its probabilities do not show it.
+// The recognizer drops narrow letters, above all a repeated I, without lowering any probability.
 // These checks compare its characters with the ink.
 
 const MAX_STEM_WIDTH = 0.36 * CAP_HEIGHT;

@@ -38,8 +38,9 @@ function matchAtGap({ spans, height }, index, usualGap) {
     mismatch > MAX_WIDTH_MISMATCH ||
     digitWidths[0] < MIN_DIGIT_WIDTH ||
     digitWidths[0] > MAX_DIGIT_WIDTH
-  )
+  ) {
     return null;
+  }
 
   const matchedCount = groups[0].count + groups[1].count;
   const extraCount = spans.length - matchedCount;

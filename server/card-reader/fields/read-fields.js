@@ -20,11 +20,12 @@ async function readColumn(context, numberBox, rowBoxes) {
     : column;
 }
 
-/** The fast scan can be trusted only on a left-aligned column; otherwise the detector finds the rows. */
+/** The fast scan is reliable only on a left-aligned column; the detector handles the rest. */
 async function findColumn(context, numberBox) {
   const column = await readColumn(context, numberBox, scanRowStarts(context.photo, numberBox));
-  if (column && isLeftAligned(numberBox, [...getNameBoxes(column), column.country.box]))
+  if (column && isLeftAligned(numberBox, [...getNameBoxes(column), column.country.box])) {
     return column;
+  }
   return readColumn(context, numberBox, await detectRows(context, numberBox));
 }
 
@@ -48,8 +49,9 @@ export async function readFields(context, number) {
 
   const name = await readName(context, nameRows);
   const confidence = Math.min(1, number.confidence, country.confidence, name.confidence);
-  if (confidence < MIN_CONFIDENCE)
+  if (confidence < MIN_CONFIDENCE) {
     return { confidence, hint: diagnoseUnreadCard(photo, number.box) };
+  }
   return {
     fullName: name.text,
     idNumber: number.text,

@@ -19,8 +19,9 @@ const LABEL_PATTERN =
 /** Reading only the start of a small row is enough to tell a Korean label from a value. */
 async function isSmallLabel(models, strip, numberBox) {
   const { left, right } = strip.span;
-  if (strip.box.height > MAX_LABEL_HEIGHT * numberBox.height || right - left < 2 * PROBE_WIDTH)
+  if (strip.box.height > MAX_LABEL_HEIGHT * numberBox.height || right - left < 2 * PROBE_WIDTH) {
     return false;
+  }
   const probe = cropStrip(strip, { right: left + PROBE_WIDTH });
   const characters = decodeCharacters(await recognizeText(models, probe), NAME_ALPHABET);
   return !characters.some(({ symbol, probability }) => /[A-Z]/.test(symbol) && probability > 0.5);
@@ -84,7 +85,7 @@ export async function readRows(context, numberBox, rowBoxes) {
     rows.push(row);
     if (rows.length > MAX_LATIN_ROW_COUNT) break;
   }
-  // An unknown Latin row before the visa code is the real country, and `country` a part of the name.
+  // An unknown Latin row before the visa code is the real country; `country` is then a name.
   const hasUnknownCountry = hasVisaCode && rows.length > nameRows.length + 1;
   return country && !hasUnknownCountry ? { nameRows, country, hasVisaCode } : null;
 }

@@ -20,7 +20,7 @@ const BLANK_INK = 0.3;
 const SOLID_INK = 0.6;
 const MAX_POSITION_ERROR = 14;
 
-/** The model's positions are coarse; glyph centers are exact if each character has its own glyph. */
+/** The model's positions are coarse; glyph centers are exact if no letters touch. */
 function getCharacterPositions(characters, glyphs) {
   const centers = glyphs.map(({ left, right }) => (left + right) / 2);
   const isOneToOne =

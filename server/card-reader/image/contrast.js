@@ -62,7 +62,7 @@ export function extractInk(raster, { cellWidth, cellHeight, minContrastRatio, mi
   return { pixels, width, height };
 }
 
-/** Bernsen's method: 1 where a pixel is below `thresholdPosition` (0 to 1) of its neighborhood's range. */
+/** Bernsen's method: 1 where a pixel is below `thresholdPosition` (0 to 1) of the local range. */
 export function binarizeRaster(raster, thresholdPosition) {
   const { pixels, width, height } = raster;
   const { minima, maxima, columnCount } = getLocalExtremes(

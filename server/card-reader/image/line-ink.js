@@ -54,7 +54,7 @@ function measureLevels(raster, textRegion) {
   return { backgrounds, contrasts, reference: textCells[Math.floor(textCells.length / 4)] };
 }
 
-/** Contrast falls in a shadow, where the background is darker, and in glare, where it is brighter. */
+/** Contrast falls both in a shadow (darker background) and in glare (brighter background). */
 function getExpectedContrast(reference, background) {
   const shadowTransmission = background / Math.max(1, reference.background);
   const glareTransmission = (WHITE - background) / (WHITE - reference.background);

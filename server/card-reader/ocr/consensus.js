@@ -29,7 +29,7 @@ export function combineReadings(readings) {
   return { ...winner, confidence: jointConfidence / (1 + dissent ** 2) };
 }
 
-/** Reads `strip` again in other views, with `parseSteps`, until the combined reading is conclusive. */
+/** Reads `strip` again in other views until the combined reading is conclusive. */
 export async function confirmReading(models, strip, firstReading, parseSteps) {
   const readings = [firstReading];
   for (const view of CONFIRMATION_VIEWS) {

@@ -71,10 +71,12 @@ export function findGlyphs(ink, detectedSpan) {
   let first = runs.findIndex(isDetected);
   let last = runs.findLastIndex(isDetected);
   if (first < 0) return [];
-  while (first > 0 && getGapAfter(first - 1) < MAX_LEADING_GAP && !isEdge(runs[first - 1]))
+  while (first > 0 && getGapAfter(first - 1) < MAX_LEADING_GAP && !isEdge(runs[first - 1])) {
     first -= 1;
-  while (last < runs.length - 1 && getGapAfter(last) < MAX_WORD_GAP && !isEdge(runs[last + 1]))
+  }
+  while (last < runs.length - 1 && getGapAfter(last) < MAX_WORD_GAP && !isEdge(runs[last + 1])) {
     last += 1;
+  }
 
   // The thin arm that ends an L, E or F is fainter than the stem.
   const lastRun = runs[last];

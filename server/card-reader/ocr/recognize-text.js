@@ -6,7 +6,7 @@ import { CAP_HEIGHT, STRIP_HEIGHT, estimateLetterCount } from './glyphs.js';
  * How a line is presented to the model, in input pixels. The time is proportional to `letterWidth`
  * times `inputHeight`.
  */
-export const FAST_VIEW = { letterWidth: 20, inputHeight: 32, capHeight: 21 };
+const FAST_VIEW = { letterWidth: 20, inputHeight: 32, capHeight: 21 };
 export const CONFIRMATION_VIEWS = [
   { letterWidth: 24, inputHeight: 48, capHeight: 31 },
   { letterWidth: 30, inputHeight: 32, capHeight: 23, isSharpened: true },
