@@ -10,7 +10,7 @@ export const POST_BODY_MAX_LENGTH = 5000;
 export const POST_MAX_PHOTOS = 5;
 export const COMMENT_MAX_LENGTH = 1000;
 
-export const postFieldsSchema = z.object({
+const postFieldsSchema = z.object({
   board: z.enum(BOARDS),
   title: createTextField({ max: POST_TITLE_MAX_LENGTH }),
   body: createTextField({ max: POST_BODY_MAX_LENGTH, isMultiline: true }),

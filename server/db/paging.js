@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { slugField } from '../../domain/fields.js';
 import { createFieldError } from '../errors.js';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 
 /**
  * @typedef {object} SortKey

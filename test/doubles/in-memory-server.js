@@ -5,7 +5,7 @@ import { codeRequestSchema, codeVerificationSchema, profileSchema } from '../../
 import { getApplyErrorCode, jobApplicationSchema } from '../../domain/job-applications.js';
 import { getMinimumWageKrw } from '../../domain/minimum-wage.js';
 
-export function createRefusal(code) {
+function createRefusal(code) {
   return Object.assign(new Error(`Refused with code ${code}`), { code });
 }
 
