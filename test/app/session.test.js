@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { API_URL, launchApp, launchSignedInApp, openTab, readAppStorage } from './support/app.js';
 import { device } from './support/device.js';
@@ -38,4 +39,12 @@ test('the network check asks the Dochak server', async () => {
   expect(NetInfo.configure).toHaveBeenCalledWith(
     expect.objectContaining({ reachabilityUrl: `${API_URL}/health` }),
   );
+});
+
+test('the sign-in link opens the code screen filled in, without spending the code', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce('dochak://code?email=linh%40example.com&code=048217');
+  const { server } = await launchApp();
+
+  expect(await screen.findByDisplayValue('048217')).toBeOnTheScreen();
+  expect(server.requests).toEqual([]);
 });
