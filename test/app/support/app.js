@@ -12,10 +12,12 @@ export const API_URL = 'https://api.dochak.test';
 const SIGN_IN_CODE = '048217';
 
 let backListeners;
+let runningAppStorage;
 
 beforeEach(async () => {
   jest.clearAllMocks();
   resetDevice();
+  runningAppStorage = null;
   await AsyncStorage.clear();
   jest
     .spyOn(Platform, 'Version', 'get')
@@ -26,6 +28,18 @@ beforeEach(async () => {
     return { remove: () => backListeners.delete(listener) };
   });
 });
+
+/** A killed app writes nothing more, but the timers of an unmounted one still fire in Jest. */
+function createAppStorage() {
+  const storage = {
+    ...AsyncStorage,
+    async setItem(key, value) {
+      if (storage === runningAppStorage) await AsyncStorage.setItem(key, value);
+    },
+  };
+  runningAppStorage = storage;
+  return storage;
+}
 
 /** Android offers the press to the newest listener first. */
 export function pressHardwareBack() {
@@ -76,7 +90,11 @@ export async function launchApp(stateOverrides) {
   async function renderApp() {
     const { httpAdapter, createSocket } = server;
     const services = { ...createServices({ apiUrl: API_URL }), httpAdapter, createSocket };
-    render(<App services={{ ...services, networkMonitor: { subscribe } }} />);
+    render(
+      <App
+        services={{ ...services, storage: createAppStorage(), networkMonitor: { subscribe } }}
+      />,
+    );
     await screen.findByText('Dochak');
   }
 
