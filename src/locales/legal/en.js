@@ -61,7 +61,7 @@ export default {
       },
       {
         title: 'How long we keep it',
-        body: 'We keep your data until you delete it or your account. Sign-in codes are deleted after a day and unused photos after 7 days, and you are signed out after 90 days without use. After you delete your account, SIM and payment records stay with nothing that identifies you, and the text of your chat messages stays with the other person, without your name or photos.',
+        body: 'We keep your data until you delete it or your account. Sign-in codes are deleted after a day and unused photos after 7 days, and you are signed out after 90 days without use. After you delete your account, SIM and payment records stay with nothing that identifies you, and the text of your chat messages stays with the other person, without your name or photos. Your job posts are closed and keep only their title, workplace and terms.',
       },
       {
         title: 'Your rights',

@@ -61,7 +61,7 @@ export default {
       },
       {
         title: 'Thời gian lưu trữ',
-        body: 'Chúng tôi lưu dữ liệu cho đến khi bạn xóa dữ liệu đó hoặc xóa tài khoản. Mã đăng nhập bị xóa sau một ngày, ảnh không dùng đến bị xóa sau 7 ngày, và bạn sẽ bị đăng xuất sau 90 ngày không sử dụng. Sau khi bạn xóa tài khoản, hồ sơ SIM và thanh toán vẫn được lưu nhưng không kèm thông tin nhận dạng bạn; người trò chuyện với bạn vẫn giữ phần chữ của tin nhắn, không kèm tên hay ảnh của bạn.',
+        body: 'Chúng tôi lưu dữ liệu cho đến khi bạn xóa dữ liệu đó hoặc xóa tài khoản. Mã đăng nhập bị xóa sau một ngày, ảnh không dùng đến bị xóa sau 7 ngày, và bạn sẽ bị đăng xuất sau 90 ngày không sử dụng. Sau khi bạn xóa tài khoản, hồ sơ SIM và thanh toán vẫn được lưu nhưng không kèm thông tin nhận dạng bạn; người trò chuyện với bạn vẫn giữ phần chữ của tin nhắn, không kèm tên hay ảnh của bạn. Tin tuyển dụng của bạn sẽ được đóng và chỉ còn tiêu đề, nơi làm việc và điều kiện làm việc.',
       },
       {
         title: 'Quyền của bạn',
