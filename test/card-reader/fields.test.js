@@ -4,13 +4,16 @@ import { test } from 'node:test';
 import { containsCardTitle, containsVisaCode } from '../../server/card-reader/fields/card-kind.js';
 import { matchCountry } from '../../server/card-reader/fields/country.js';
 import {
+  discountWeakU,
   hasUnreadGlyph,
   restoreDroppedStems,
+  restoreTrailingHyphen,
 } from '../../server/card-reader/fields/dropped-letters.js';
 import { joinNameLines } from '../../server/card-reader/fields/name.js';
 import { findNumberPatterns } from '../../server/card-reader/fields/number-pattern.js';
 import { getSpaceProbabilities } from '../../server/card-reader/fields/word-spaces.js';
 import { createPyramid } from '../../server/card-reader/image/sampling.js';
+import { MIN_CONFIDENCE } from '../../server/card-reader/ocr/consensus.js';
 import { joinSymbols } from '../../server/card-reader/ocr/decode-text.js';
 import { STRIP_HEIGHT, TEXT_BOTTOM, TEXT_TOP } from '../../server/card-reader/ocr/glyphs.js';
 
@@ -26,6 +29,10 @@ function createStrip(bars) {
   return { ink: { pixels, width, height: STRIP_HEIGHT }, glyphs, span };
 }
 
+function drawStroke({ pixels, width }, { left, right, top, bottom }, value) {
+  for (let y = top; y < bottom; y++) pixels.fill(value, y * width + left, y * width + right);
+}
+
 function createCharacters(text, positions) {
   return positions.map((x, index) => ({
     symbol: text[index],
@@ -36,12 +43,16 @@ function createCharacters(text, positions) {
 }
 
 /** A photo of two groups of digit-sized bars. */
-function createBarPhoto(firstCount, secondCount) {
+function createBarPhoto(firstCount, secondCount, { hasHyphen = true } = {}) {
   const lefts = Array.from(
     { length: firstCount + secondCount },
     (_, index) => 22 * index + (index < firstCount ? 40 : 56),
   );
   const { ink } = createStrip(lefts.map((left) => [left, left + 14]));
+  for (let y = TEXT_TOP + 14; hasHyphen && y < TEXT_TOP + 18; y++) {
+    const hyphenEnd = y * ink.width + lefts[firstCount] - 6;
+    ink.pixels.fill(1, hyphenEnd - 12, hyphenEnd);
+  }
   return createPyramid({ ...ink, pixels: ink.pixels.map((value) => 220 - 200 * value) });
 }
 
@@ -138,4 +149,37 @@ test('the groups of six and seven digits give the reading direction', () => {
 
 test('groups of other lengths are not a number pattern', () => {
   assert.deepEqual(findNumberPatterns(createBarPhoto(3, 8), 0, 0.5), []);
+});
+
+test('words of six and seven letters are not a number pattern', () => {
+  assert.deepEqual(findNumberPatterns(createBarPhoto(6, 7, { hasHyphen: false }), 0, 0.5), []);
+});
+
+test('a dropped hyphen at the end of a line is restored from its stroke', () => {
+  const strip = createStrip([[20, 40]]);
+  const characters = createCharacters('A', [30]);
+  assert.equal(joinSymbols(restoreTrailingHyphen(strip, characters)), 'A');
+
+  drawStroke(strip.ink, { left: 43, right: 53, top: TEXT_TOP + 15, bottom: TEXT_TOP + 19 }, 1);
+  strip.span.right = 53;
+  assert.equal(joinSymbols(restoreTrailingHyphen(strip, characters)), 'A-');
+});
+
+test('the faint foot of an L is not a space', () => {
+  const strip = createStrip([
+    [20, 40],
+    [44, 52],
+    [68, 88],
+  ]);
+  drawStroke(strip.ink, { left: 52, right: 65, top: TEXT_BOTTOM - 3, bottom: TEXT_BOTTOM }, 0.36);
+  const probabilities = getSpaceProbabilities(strip, createCharacters('ALD', [30, 48, 78]));
+  assert.deepEqual(probabilities.map(Math.round), [0, 0]);
+});
+
+test('a probability that suffices for other letters does not for a U', () => {
+  const characters = ['N', 'U'].map((symbol) => ({ symbol, probability: 0.94 }));
+  assert.deepEqual(
+    discountWeakU(characters).map(({ probability }) => probability >= MIN_CONFIDENCE),
+    [true, false],
+  );
 });

@@ -8,6 +8,8 @@ import { CONDITIONS } from '../../bench/cards/generator/conditions.js';
 import { LAYOUTS } from '../../bench/cards/generator/draw-card.js';
 import { OTHER_DOCUMENTS } from '../../bench/cards/generator/draw-other-document.js';
 import { generatePhoto } from '../../bench/cards/generator/index.js';
+import { createRandom } from '../../bench/cards/generator/random.js';
+import { createSheet } from '../../bench/cards/generator/sheet.js';
 import { createCardReader } from '../../server/card-reader/index.js';
 
 const reader = await createCardReader({ logger: console, workerCount: 1, timeoutMs: 60_000 });
@@ -64,6 +66,57 @@ for (const [description, name] of Object.entries(NAME_CASES)) {
     assert.deepEqual(getFields(result), getFields(truth));
   });
 }
+
+// Each seed draws a photo with the difficulty that its key describes.
+const DIFFICULT_PHOTOS = {
+  'a small card in a large photo': { seed: '31:169', condition: 'small' },
+  'a number found only under the title': { seed: '31:311', condition: 'tilt' },
+  'a name of diagonal letters': { seed: '31:14', condition: 'small' },
+  'the edge of a shadow after the name': { seed: '31:317', condition: 'shadow' },
+  'the edge of the card after the name': { seed: '32:377', condition: 'tilt' },
+  'an initial alone on the second line': { seed: '32:208', condition: 'glare' },
+  'a final J that resembles a bracket': { seed: '32:34', condition: 'blur' },
+  'a short name that its Hangul corrupts': { seed: '32:184', condition: 'shadow' },
+  'a short name left of the number': { seed: 's143', condition: 'small' },
+  'glare that leaves a trace of the last word': { seed: '31:372', condition: 'severe-glare' },
+  'glare that leaves two letters of the name': { seed: 'g177', condition: 'severe-glare' },
+};
+for (const [description, options] of Object.entries(DIFFICULT_PHOTOS)) {
+  test(`gives the expected fields for ${description}`, async () => {
+    const { result, truth } = await readGeneratedPhoto(options);
+    assert.deepEqual(getFields(result), getFields(truth));
+  });
+}
+
+/** A scan with no background, whose labels end `labelGap` before their values. */
+function drawFlatScan({ printedName, labelGap }) {
+  const sheet = createSheet(createRandom('flat-scan'));
+  const rows = [
+    ['외국인등록번호', '950223-5668648'],
+    ['성명', printedName],
+    ['국가 / 지역', 'NEPAL'],
+    ['체류자격', '유학(D-2)'],
+  ];
+  rows.forEach(([label, value], index) => {
+    const baseline = 160 + 48 * index;
+    const labelLeft = 300 - labelGap - sheet.measureText(label, { size: 22 });
+    sheet.drawText(label, labelLeft, baseline - 2, { size: 22 });
+    sheet.drawText(value, 300, baseline, { size: 30 });
+  });
+  sheet.drawText('SPECIMEN', 40, 510, { size: 24 });
+  return sheet.canvas.encode('png');
+}
+
+test('reads values that nearly touch their labels', async () => {
+  const scan = await drawFlatScan({ printedName: 'GURUNG MAYA', labelGap: 5 });
+  const { fullName, nationality } = await reader.readCard(scan);
+  assert.deepEqual([fullName, nationality], ['GURUNG MAYA', 'NP']);
+});
+
+test('reads a name that is followed by Hangul without brackets', async () => {
+  const scan = await drawFlatScan({ printedName: 'LEE DANIEL SUNG 이성', labelGap: 40 });
+  assert.equal((await reader.readCard(scan)).fullName, 'LEE DANIEL SUNG');
+});
 
 for (const layoutName of Object.keys(OTHER_DOCUMENTS)) {
   test(`fills nothing from a ${layoutName}`, async () => {

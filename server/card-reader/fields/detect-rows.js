@@ -8,7 +8,7 @@ const MAX_FRAGMENT_GAP = 1.5;
 
 /** Perspective shifts the column sideways, so the tolerance grows with the distance. */
 function isInValueColumn({ left, right, y }) {
-  return y > 0.07 && left < 0.15 + 0.2 * y && right > (left > -0.4 ? -0.2 : 0.15);
+  return y > 0.07 && left < 0.15 + 0.2 * y && right > (left > -0.4 ? -0.2 : 0);
 }
 
 function isContinuation(rowBox, fragmentBox) {

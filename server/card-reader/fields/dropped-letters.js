@@ -6,6 +6,7 @@ import {
   findInkRuns,
   getColumnProfile,
   getInkedRowShare,
+  getVerticalExtent,
 } from '../ocr/glyphs.js';
 import { getSum } from '../statistics.js';
 
@@ -15,6 +16,8 @@ import { getSum } from '../statistics.js';
 const MAX_STEM_WIDTH = 0.36 * CAP_HEIGHT;
 const MAX_SERIF_WIDTH = 0.6 * CAP_HEIGHT;
 const MAX_ASYMMETRY = 0.09 * CAP_HEIGHT;
+const MIN_HYPHEN_LENGTH = 7;
+const HYPHEN_CLEARANCE = 0.15 * CAP_HEIGHT;
 const DESCENDER_DEPTH = 4;
 const CORRECTED_PROBABILITY = 0.9;
 const RESTORED_CHARACTER = { symbol: 'I', probability: 0.94, spaceProbability: 0.03 };
@@ -23,6 +26,7 @@ const POSITION_TOLERANCE = 5;
 const UNREAD_DISTANCE = 12;
 // In a serif font, a stem of these letters can separate from the rest and look like an I.
 const MULTI_STEM_LETTERS = 'HMNU';
+const U_PROBABILITY_EXPONENT = 6;
 
 /** Like the strip's glyphs, but with the strokes that a hairline connects kept together. */
 function findWholeGlyphs({ ink, span }) {
@@ -58,9 +62,13 @@ function isShapedLikeI(ink, glyph) {
 
 /** The runs of successive I-shaped glyphs. */
 function findStemGroups(strip) {
+  const isStem = (glyph) => isShapedLikeI(strip.ink, glyph);
   const groups = [[]];
   for (const glyph of findWholeGlyphs(strip)) {
-    if (isShapedLikeI(strip.ink, glyph)) groups.at(-1).push(glyph);
+    // Blur and noise connect neighboring stems with faint ink.
+    const parts = strip.glyphs.filter(({ left }) => left >= glyph.left && left < glyph.right);
+    if (parts.length > 1 && parts.every(isStem)) groups.at(-1).push(...parts);
+    else if (isStem(glyph)) groups.at(-1).push(glyph);
     else groups.push([]);
   }
   return groups.filter((group) => group.length > 0);
@@ -148,4 +156,23 @@ export function correctDescendingStems({ ink, span }, characters) {
       ? { ...character, symbol: 'J', probability: CORRECTED_PROBABILITY }
       : character;
   });
+}
+
+/** No capital ends in a stroke that is clear of both the top line and the baseline. */
+export function restoreTrailingHyphen({ ink, span }, characters) {
+  const ending = { left: span.right - MIN_HYPHEN_LENGTH, right: span.right };
+  const { top, bottom } = getVerticalExtent(ink, ending);
+  const isHyphen = top > TEXT_TOP + 2 * HYPHEN_CLEARANCE && bottom < TEXT_BOTTOM - HYPHEN_CLEARANCE;
+  return isHyphen && characters.at(-1)?.symbol !== '-'
+    ? [...characters, { ...RESTORED_CHARACTER, symbol: '-', x: (ending.left + ending.right) / 2 }]
+    : characters;
+}
+
+/** The model is all but certain of a real U. A slightly weaker one is often a blurred IJ or LI. */
+export function discountWeakU(characters) {
+  return characters.map((character) =>
+    character.symbol === 'U'
+      ? { ...character, probability: character.probability ** U_PROBABILITY_EXPONENT }
+      : character,
+  );
 }

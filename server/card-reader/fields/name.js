@@ -1,10 +1,12 @@
 import {
   correctDescendingStems,
+  discountWeakU,
   hasSurplusGlyph,
   hasUnreadGlyph,
   restoreDroppedStems,
+  restoreTrailingHyphen,
 } from './dropped-letters.js';
-import { removeBracketedText } from './latin-text.js';
+import { removeHangulName } from './latin-text.js';
 import { getSpaceProbabilities } from './word-spaces.js';
 import { MIN_CONFIDENCE, confirmReading } from '../ocr/consensus.js';
 import { NAME_ALPHABET, decodeCharacters, getLowestProbability } from '../ocr/decode-text.js';
@@ -23,10 +25,10 @@ function getGlyphConfidence(strip, characters) {
 }
 
 function parseNameLine(strip, steps) {
-  const characters = restoreDroppedStems(
-    strip,
-    correctDescendingStems(strip, decodeCharacters(steps, NAME_ALPHABET)),
-  );
+  let characters = discountWeakU(decodeCharacters(steps, NAME_ALPHABET));
+  characters = correctDescendingStems(strip, characters);
+  characters = restoreDroppedStems(strip, characters);
+  characters = restoreTrailingHyphen(strip, characters);
   if (characters.length === 0) return { text: '', confidence: 0 };
 
   let text = characters[0].symbol;
@@ -45,7 +47,7 @@ function parseNameLine(strip, steps) {
 
 /** Reads the Latin part of a recognized row. */
 async function readNameLine(models, { strip, steps }) {
-  const latinStrip = removeBracketedText(strip, steps);
+  const latinStrip = removeHangulName(strip, steps);
   if (latinStrip.span.right < strip.span.right) {
     // Hangul in the input corrupts the Latin letters beside it, so those are read again alone.
     const latinSteps = await recognizeText(models, latinStrip);

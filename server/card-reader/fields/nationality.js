@@ -1,5 +1,5 @@
 import { confirmReading } from '../ocr/consensus.js';
-import { NAME_ALPHABET, decodeCharacters, joinSymbols } from '../ocr/decode-text.js';
+import { NAME_ALPHABET, decodeCharacters, decodeText, joinSymbols } from '../ocr/decode-text.js';
 import { getTextBox } from '../ocr/line-strip.js';
 import { getMean } from '../statistics.js';
 import { matchCountry } from './country.js';
@@ -11,6 +11,10 @@ function parseCountry(steps) {
   // The list of spellings corrects a weak letter, so the mean counts and not the minimum.
   const meanProbability = getMean(characters.map(({ probability }) => probability));
   return { text: match.code, confidence: Math.sqrt(meanProbability) * (1 - match.errorRate / 2) };
+}
+
+export function spellsCountry(steps) {
+  return matchCountry(decodeText(steps, NAME_ALPHABET))?.errorRate === 0;
 }
 
 /** The country that a row spells, with its ISO code as `text`, or null. */

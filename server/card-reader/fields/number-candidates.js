@@ -5,6 +5,10 @@ const TYPICAL_ASPECT_RATIO = 7.5;
 const MIN_ASPECT_RATIO = 3.5;
 const MAX_ASPECT_RATIO = 28;
 
+export function hasNumberProportions({ width, height }) {
+  return width > MIN_ASPECT_RATIO * height && width < MAX_ASPECT_RATIO * height;
+}
+
 /** The number is a line of known proportions at the top of a left-aligned column. */
 function scoreCandidate(photo, box, otherBoxes) {
   const column = getParallelLines(box, otherBoxes).filter(
@@ -31,9 +35,7 @@ function removeLabel(box, otherBoxes) {
 /** The boxes that could hold the number, in both reading directions, most likely first. */
 export function rankNumberCandidates(photo, boxes) {
   return boxes
-    .filter(
-      ({ width, height }) => width > MIN_ASPECT_RATIO * height && width < MAX_ASPECT_RATIO * height,
-    )
+    .filter(hasNumberProportions)
     .flatMap((detectedBox) => {
       const otherBoxes = boxes.filter((box) => box !== detectedBox);
       return [detectedBox, reverseBox(detectedBox)].map((orientedBox) => {

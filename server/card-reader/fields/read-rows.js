@@ -1,20 +1,46 @@
 import { containsVisaCode, endsWithVisaCode } from './card-kind.js';
-import { isUppercaseLatin, removeBracketedText, removeLabel } from './latin-text.js';
-import { readCountry } from './nationality.js';
-import { containsPoint, toPhotoPoint } from '../image/geometry.js';
+import {
+  MAX_COLUMN_ERROR,
+  isUppercaseLatin,
+  removeBracketedText,
+  removeHangulName,
+  removeLabel,
+} from './latin-text.js';
+import { readCountry, spellsCountry } from './nationality.js';
+import { containsPoint, toLocalPoint, toPhotoPoint } from '../image/geometry.js';
 import { MIXED_ALPHABET, NAME_ALPHABET, decodeCharacters, decodeText } from '../ocr/decode-text.js';
 import { CAP_HEIGHT } from '../ocr/glyphs.js';
-import { createLineStrip, cropStrip, getTextBox, refitStrip, toStripX } from '../ocr/line-strip.js';
+import {
+  createLineStrip,
+  cropStrip,
+  getTextBox,
+  isWellFitted,
+  refitStrip,
+  toStripX,
+} from '../ocr/line-strip.js';
 import { recognizeText } from '../ocr/recognize-text.js';
+import { getMedian } from '../statistics.js';
 
 const MAX_LATIN_ROW_COUNT = 4;
 const MAX_ROW_COUNT = 10;
 const MAX_ROWS_AFTER_COUNTRY = 3;
+const MIN_COUNTRY_LENGTH = 3;
 // Relative to the height of the number.
 const MAX_LABEL_HEIGHT = 0.8;
+// In heights of the country.
+const MAX_VISA_CODE_DISTANCE = 6;
 const PROBE_WIDTH = 3 * CAP_HEIGHT;
 const LABEL_PATTERN =
   /^.{0,2}NAME$|COUNTRY|REGION$|NATIONALITY|REGISTRATION|STATUS$|^SEX[MF]?$|SPECIMEN/;
+
+function createRowStrip(photo, rowBox, numberBox) {
+  const strip = createLineStrip(photo, { ...rowBox, shear: numberBox.shear });
+  return isWellFitted(strip) ? strip : refitStrip(photo, strip);
+}
+
+function isFarBelow(countryBox, rowBox) {
+  return toLocalPoint(countryBox, rowBox).y > MAX_VISA_CODE_DISTANCE * countryBox.height;
+}
 
 /** Reading only the start of a small row is enough to tell a Korean label from a value. */
 async function isSmallLabel(models, strip, numberBox) {
@@ -27,19 +53,22 @@ async function isSmallLabel(models, strip, numberBox) {
   return !characters.some(({ symbol, probability }) => /[A-Z]/.test(symbol) && probability > 0.5);
 }
 
+/** The strip column under the start of the number. Diagonal letters can falsify either shear. */
+function getColumnX(strip, numberBox) {
+  const shear = getMedian([strip.box.shear, numberBox.shear, 0]);
+  const numberStart = toPhotoPoint(numberBox, -numberBox.width / 2, 0);
+  return toStripX({ ...strip, box: { ...strip.box, shear } }, numberStart);
+}
+
 /** Recognizes a row without its label, or returns null if it is only a label. */
 async function recognizeValue({ models, photo }, strip, numberBox) {
-  const columnX = toStripX(strip, toPhotoPoint(numberBox, -numberBox.width / 2, 0));
-  const mayStartWithLabel = strip.span.left < columnX - CAP_HEIGHT;
+  const columnX = getColumnX(strip, numberBox);
+  const mayStartWithLabel = strip.span.left < columnX - MAX_COLUMN_ERROR;
   if (!mayStartWithLabel && (await isSmallLabel(models, strip, numberBox))) return null;
 
   const steps = await recognizeText(models, strip);
-  const labelLimitX = Math.min(
-    columnX + CAP_HEIGHT / 2,
-    removeBracketedText(strip, steps).span.right,
-  );
-  const valueStrip = mayStartWithLabel ? removeLabel(strip, steps, labelLimitX) : strip;
-  if (valueStrip === strip) return { strip, steps };
+  const valueStrip = mayStartWithLabel ? removeLabel(strip, steps, columnX) : strip;
+  if (valueStrip === strip || spellsCountry(steps)) return { strip: valueStrip, steps };
 
   // The label distorted the fit of the baseline and the height.
   const refittedStrip = refitStrip(photo, valueStrip);
@@ -48,9 +77,23 @@ async function recognizeValue({ models, photo }, strip, numberBox) {
 
 function isLatinValue({ strip, steps }) {
   return (
-    isUppercaseLatin(removeBracketedText(strip, steps), steps) &&
+    isUppercaseLatin(removeHangulName(strip, steps), steps) &&
     !LABEL_PATTERN.test(decodeText(steps, NAME_ALPHABET))
   );
+}
+
+/** With no letters beside it, an initial is read too weakly to pass `isLatinValue`. */
+function isLoneInitial({ strip, steps }) {
+  const { left, right } = strip.span;
+  return right - left < CAP_HEIGHT && /^[A-Z]$/.test(decodeText(steps, NAME_ALPHABET));
+}
+
+/** Hangul after a short name can spoil all of it, so the part before it is read again alone. */
+async function rereadWithoutHangul(models, row) {
+  const strip = removeBracketedText(row.strip, row.steps);
+  if (strip === row.strip || strip.glyphs.length === 0 || isLatinValue(row)) return row;
+  const croppedRow = { strip, steps: await recognizeText(models, strip) };
+  return isLatinValue(croppedRow) ? croppedRow : row;
 }
 
 /**
@@ -65,16 +108,20 @@ export async function readRows(context, numberBox, rowBoxes) {
   let hasVisaCode = false;
 
   for (let index = 0; index < Math.min(rowLimit, rowBoxes.length); index++) {
-    const strip = createLineStrip(context.photo, rowBoxes[index]);
+    if (country && isFarBelow(country.box, rowBoxes[index])) break;
+    const strip = createRowStrip(context.photo, rowBoxes[index], numberBox);
     const isDuplicate = rows.some((row) => containsPoint(row.strip.box, getTextBox(strip)));
     if (isDuplicate) continue;
     hasVisaCode = country !== null && (await endsWithVisaCode(context.models, strip));
     if (hasVisaCode) break;
-    const row = await recognizeValue(context, strip, numberBox);
+    let row = await recognizeValue(context, strip, numberBox);
     if (!row) continue;
     hasVisaCode = rows.length > 0 && containsVisaCode(decodeText(row.steps, MIXED_ALPHABET));
     if (hasVisaCode) break;
-    if (!isLatinValue(row)) continue;
+    if (!country) row = await rereadWithoutHangul(context.models, row);
+    const isInName = rows.length > 0 && country === null;
+    if (!isLatinValue(row) && !(isInName && isLoneInitial(row))) continue;
+    if (country && decodeText(row.steps, NAME_ALPHABET).length < MIN_COUNTRY_LENGTH) continue;
 
     const rowCountry = rows.length > 0 && (await readCountry(context.models, row));
     if (rowCountry) {

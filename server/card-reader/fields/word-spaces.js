@@ -19,6 +19,8 @@ const PROBABILITY_EPSILON = 3e-4;
 const BLANK_INK = 0.3;
 const SOLID_INK = 0.6;
 const MAX_POSITION_ERROR = 14;
+const FOOT_HEIGHT = 3;
+const FOOT_GAIN = 1.5;
 
 /** The model's positions are coarse; glyph centers are exact if no letters touch. */
 function getCharacterPositions(characters, glyphs) {
@@ -29,12 +31,22 @@ function getCharacterPositions(characters, glyphs) {
   return isOneToOne ? centers : characters.map(({ x }) => x);
 }
 
+/** The ink in each column. The thin foot of a serif L or C is amplified, or it would be a gap. */
+function getLetterProfile(ink, characters, positions) {
+  const footProfile = getColumnProfile(ink, TEXT_BOTTOM - FOOT_HEIGHT, TEXT_BOTTOM + 1);
+  return getColumnProfile(ink, TEXT_TOP, TEXT_BOTTOM).map((columnInk, x) => {
+    const { symbol } = characters[positions.findLastIndex((position) => position < x)] ?? {};
+    const hasFoot = symbol === 'L' || symbol === 'C';
+    return hasFoot ? Math.max(columnInk, FOOT_GAIN * footProfile[x]) : columnInk;
+  });
+}
+
 /** The widest run of blank columns between each two successive positions. */
-function measureGaps(ink, positions) {
+function measureGaps(profile, positions) {
   const gaps = positions.slice(1).map(() => 0);
   let runStart = 0;
   let runWidth = 0;
-  getColumnProfile(ink, TEXT_TOP, TEXT_BOTTOM).forEach((columnInk, x) => {
+  profile.forEach((columnInk, x) => {
     const blankShare = clamp((SOLID_INK - columnInk) / (SOLID_INK - BLANK_INK), 0, 1);
     runWidth += blankShare;
     if (blankShare > 0) return;
@@ -50,7 +62,8 @@ function measureGaps(ink, positions) {
 export function getSpaceProbabilities({ ink, glyphs, span }, characters) {
   const relativeWidth = getSum(characters.map(({ symbol }) => RELATIVE_WIDTHS[symbol] ?? 1));
   const letterWidth = (span.right - span.left) / relativeWidth;
-  const gaps = measureGaps(ink, getCharacterPositions(characters, glyphs)).map(
+  const positions = getCharacterPositions(characters, glyphs);
+  const gaps = measureGaps(getLetterProfile(ink, characters, positions), positions).map(
     (gap) => gap / letterWidth,
   );
   // The typical values stand in where a short name has too few gaps to compare.

@@ -17,7 +17,7 @@ export function isNearPhotoEdge(photo, textBox, margin) {
 }
 
 /** Whether even the strongest edges of the photo are spread over several thumbnail pixels. */
-export function isBlurred(photo) {
+export function isBlurred(photo, minSharpness = MIN_SHARPNESS) {
   const { pixels } = sampleBox(photo, getBounds(photo), THUMBNAIL_SIZE, THUMBNAIL_SIZE);
   const getStrongStep = (distance) => {
     const rowMaxima = new Float32Array(THUMBNAIL_SIZE);
@@ -29,5 +29,5 @@ export function isBlurred(photo) {
     return getQuantile(rowMaxima, 0.9);
   };
   const edgeContrast = getStrongStep(4);
-  return edgeContrast > MIN_EDGE_CONTRAST && getStrongStep(1) < MIN_SHARPNESS * edgeContrast;
+  return edgeContrast > MIN_EDGE_CONTRAST && getStrongStep(1) < minSharpness * edgeContrast;
 }

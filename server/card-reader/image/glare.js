@@ -7,6 +7,8 @@ const SPOTS_PAST_END = [1, 2, 3, 4];
 // In line heights.
 const LINE_SPACING = 1.65;
 const SPOT_WIDTH = 0.6;
+// A shorter line has too few spots to show how steeply it fades.
+const MIN_FADE_LENGTH = 2.7;
 // Gray levels.
 const SATURATED_BACKGROUND = 253;
 const UNSATURATED_BACKGROUND = 236;
@@ -14,6 +16,7 @@ const UNLIT_BACKGROUND = 222;
 const UNFADED_INK = 95;
 const FADED_INK = 140;
 const INVISIBLE_INK = 243;
+const MIN_FADED_CONTRAST = 22;
 
 /** The gray levels `x` line heights from the left end of `textBox` and `y` line heights below. */
 function measureSpot(photo, textBox, x, y = 0) {
@@ -22,16 +25,24 @@ function measureSpot(photo, textBox, x, y = 0) {
     ...translateBox(textBox, x * height - width / 2, y * height),
     width: SPOT_WIDTH * height,
   };
-  const { pixels } = sampleBox(photo, box, SPOT_RASTER_SIZE, SPOT_RASTER_SIZE);
+  const samplePixels = (region) =>
+    sampleBox(photo, region, SPOT_RASTER_SIZE, SPOT_RASTER_SIZE).pixels;
+  const pixels = samplePixels(box);
   return {
     darkest: getQuantile(pixels, 0.03),
     median: getQuantile(pixels, 0.5),
-    background: getQuantile(pixels, 0.92),
+    // Between blurred letters no pixel is as bright as the card.
+    background: getQuantile(samplePixels({ ...box, height: LINE_SPACING * height }), 0.92),
   };
 }
 
 function isSaturated({ median, darkest }) {
   return median >= SATURATED_BACKGROUND && darkest >= INVISIBLE_INK;
+}
+
+/** The remains of a letter, too faint to count as part of its line. */
+function hasFadedInk({ median, darkest }) {
+  return darkest > UNFADED_INK && median - darkest > MIN_FADED_CONTRAST;
 }
 
 /** On an evenly white card, the letter beside a blank spot is dark and on white itself. */
@@ -43,7 +54,7 @@ function isBesideGlare({ background, darkest }) {
  * Whether letters would be invisible just past the end of a line. `measureInward` gives the spot at
  * a number of spot widths from that end.
  */
-function isFadingOut(measureInward) {
+function isFadingOut(length, measureInward) {
   const lastInk = measureInward(0).darkest;
   // Two distances, because either may fall on a word space.
   const hasSteepFade = [2, 4].some((distance) => {
@@ -54,16 +65,25 @@ function isFadingOut(measureInward) {
   const { darkest, background } = measureInward(2);
   const hasHardEdge =
     background < UNLIT_BACKGROUND || (darkest < UNFADED_INK && background < INVISIBLE_INK);
-  return hasSteepFade || hasHardEdge;
+  const isShortAndFaded = length < MIN_FADE_LENGTH && lastInk > FADED_INK;
+  return hasSteepFade || hasHardEdge || isShortAndFaded;
 }
 
 /** Whether glare may have erased letters in, beside, above or below a line of text. */
 export function hasGlareOnLine(photo, textBox) {
   const length = textBox.width / textBox.height;
   const measure = (x, y) => measureSpot(photo, textBox, x, y);
-  const hasHiddenEnd = (endX, direction) =>
-    SPOTS_PAST_END.some((step) => isSaturated(measure(endX + direction * step * SPOT_WIDTH))) &&
-    isFadingOut((distance) => measure(endX - direction * (distance + 0.5) * SPOT_WIDTH));
+  const hasHiddenEnd = (endX, direction) => {
+    const outerSpots = SPOTS_PAST_END.map((step) => measure(endX + direction * step * SPOT_WIDTH));
+    const saturatedIndex = outerSpots.findIndex(isSaturated);
+    return (
+      saturatedIndex >= 0 &&
+      (outerSpots.slice(0, saturatedIndex).some(hasFadedInk) ||
+        isFadingOut(length, (distance) =>
+          measure(endX - direction * (distance + 0.5) * SPOT_WIDTH),
+        ))
+    );
+  };
   const hasHiddenLine = (direction) =>
     [1, 2, 3, 4].every((step) =>
       isSaturated(measure(step * SPOT_WIDTH, direction * LINE_SPACING)),

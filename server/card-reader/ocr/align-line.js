@@ -9,6 +9,7 @@ const CONTRAST_OPTIONS = { cellWidth: 16, cellHeight: RASTER_HEIGHT, minContrast
 const MIN_INK = 0.45;
 const MAX_INK = 0.7;
 const MAX_SHEAR = 0.3;
+const SHEAR_TOLERANCE = 0.08;
 const MAX_SLOPE = 0.08;
 const MAX_BASELINE_DRIFT = 12;
 
@@ -42,11 +43,19 @@ function getEnergy(profile) {
 }
 
 /** A coarse search, then a fine one, for the slope that gives the sharpest projection. */
-function findBestSlope(projection, maxSlope) {
+function findBestSlope(projection, maxDeviation, center = 0) {
+  const toSlope = (step) => center + (step * maxDeviation) / 7;
   const findBestStep = (steps) =>
-    findMaximum(steps, (step) => getEnergy(projectPoints(projection, (step * maxSlope) / 7)));
+    findMaximum(steps, (step) => getEnergy(projectPoints(projection, toSlope(step))));
   const coarseStep = findBestStep([0, -2, 2, -4, 4, -6, 6]);
-  return (findBestStep([coarseStep, coarseStep - 1, coarseStep + 1]) * maxSlope) / 7;
+  return toSlope(findBestStep([coarseStep, coarseStep - 1, coarseStep + 1]));
+}
+
+/** The diagonals of A, V and Y pass for slanted stems, so an `expectedShear` limits the search. */
+function findShear(projection, expectedShear) {
+  if (expectedShear === undefined) return findBestSlope(projection, MAX_SHEAR);
+  const center = expectedShear / 2;
+  return findBestSlope(projection, Math.abs(center) + SHEAR_TOLERANCE, center);
 }
 
 /** The run of inked rows around the center; it excludes descenders and neighboring lines. */
@@ -74,7 +83,7 @@ export function alignLine(photo, box) {
   const rowProjection = { positions: ys, distances: xs, weights, binCount: RASTER_HEIGHT };
   const columnProjection = { positions: xs, distances: ys, weights, binCount: width };
   const slope = findBestSlope(rowProjection, Math.min(MAX_SLOPE, MAX_BASELINE_DRIFT / width));
-  const shear = findBestSlope(columnProjection, MAX_SHEAR);
+  const shear = findShear(columnProjection, box.shear);
   const { top, bottom } = findTextBand(projectPoints(rowProjection, slope));
   return {
     ...translateBox(region, 0, ((top + bottom - RASTER_HEIGHT) / 2) * pixelSize),

@@ -55,6 +55,18 @@ export function getInkedRowShare(ink, span, top, bottom) {
   return rowCount / (bottom - top);
 }
 
+/** The rows that the ink of `glyph` spans, without that of the lines above and below. */
+export function getVerticalExtent(ink, glyph) {
+  const hasInk = (y) => getRow(ink, glyph, y).some((value) => value > INK_THRESHOLD);
+  let top = TEXT_TOP;
+  let bottom = TEXT_BOTTOM;
+  while (top < bottom - 1 && !hasInk(top)) top += 1;
+  while (bottom > top + 1 && !hasInk(bottom - 1)) bottom -= 1;
+  while (top > 0 && hasInk(top - 1)) top -= 1;
+  while (bottom < STRIP_HEIGHT && hasInk(bottom)) bottom += 1;
+  return { top, bottom };
+}
+
 /**
  * The runs of inked columns in `detectedSpan`, and the adjoining ones that the detector left out.
  * Letters that touch share one run.

@@ -6,6 +6,7 @@ import {
   TEXT_BOTTOM,
   TEXT_TOP,
   findGlyphs,
+  getVerticalExtent,
 } from './glyphs.js';
 import { isNearPhotoEdge } from '../image/defects.js';
 import {
@@ -17,6 +18,7 @@ import {
 } from '../image/geometry.js';
 import { extractLineInk } from '../image/line-ink.js';
 import { sampleBox } from '../image/sampling.js';
+import { getMedian } from '../statistics.js';
 
 /**
  * One line of text, upright and at a fixed size.
@@ -32,6 +34,8 @@ import { sampleBox } from '../image/sampling.js';
 const MARGIN = 2.5 * CAP_HEIGHT;
 const EXTENSION_WIDTH = 5 * CAP_HEIGHT;
 const MAX_EXTENSION_COUNT = 5;
+const MAX_HEIGHT_GROWTH = 1.3;
+const MAX_FIT_ERROR = 0.1 * CAP_HEIGHT;
 
 function sampleStrip(photo, textBox) {
   const pixelSize = textBox.height / CAP_HEIGHT;
@@ -78,7 +82,7 @@ export function addLeading(textBox) {
  *
  * @returns {LineStrip}
  */
-export function createLineStrip(photo, detectedBox) {
+export function createLineStrip(photo, detectedBox, { canExtendLeft = true } = {}) {
   let textBox = alignLine(photo, detectedBox);
   const halfWidth = (CAP_HEIGHT * detectedBox.width) / textBox.height / 2;
   for (let extensionCount = 0; ; extensionCount++) {
@@ -90,7 +94,7 @@ export function createLineStrip(photo, detectedBox) {
     };
     eraseOutsidePhoto(photo, strip);
     const glyphs = findGlyphs(strip.ink, detectedSpan);
-    const { left } = glyphs[0] ?? detectedSpan;
+    const { left } = (canExtendLeft && glyphs[0]) || detectedSpan;
     const { right } = glyphs.at(-1) ?? detectedSpan;
 
     const leftExtension = left < CAP_HEIGHT / 2 ? EXTENSION_WIDTH : 0;
@@ -99,7 +103,10 @@ export function createLineStrip(photo, detectedBox) {
       return { ...strip, glyphs, span: { left, right } };
     }
     const extendedSpan = { left: left - leftExtension, right: right + rightExtension };
-    textBox = alignLine(photo, addLeading(getTextBox(strip, extendedSpan)));
+    const extendedBox = getTextBox(strip, extendedSpan);
+    textBox = alignLine(photo, { ...addLeading(extendedBox), shear: detectedBox.shear });
+    // A shadow or the edge of the card in the extension passes for much taller text.
+    if (textBox.height > MAX_HEIGHT_GROWTH * extendedBox.height) textBox = extendedBox;
   }
 }
 
@@ -121,7 +128,17 @@ export function cropStrip(strip, { left = strip.span.left, right = strip.span.ri
 /** Samples the text of `strip` again, with the baseline and height fitted to that text alone. */
 export function refitStrip(photo, strip) {
   const textBox = getTextBox(strip);
-  const refittedStrip = createLineStrip(photo, addLeading(textBox));
+  const refittedStrip = createLineStrip(photo, addLeading(textBox), { canExtendLeft: false });
   const textX = toStripX(refittedStrip, toPhotoPoint(textBox, -textBox.width / 2, 0));
   return cropStrip(refittedStrip, { left: textX - CAP_HEIGHT / 5 });
+}
+
+/** Whether the glyphs at both ends fill the text band. A shadow past the text can distort it. */
+export function isWellFitted({ ink, glyphs }) {
+  return [glyphs.slice(0, 3), glyphs.slice(-3)].every((endGlyphs) => {
+    const errors = endGlyphs
+      .map((glyph) => getVerticalExtent(ink, glyph))
+      .map(({ top, bottom }) => Math.max(top - TEXT_TOP, TEXT_BOTTOM - bottom));
+    return getMedian(errors) <= MAX_FIT_ERROR;
+  });
 }
