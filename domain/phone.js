@@ -5,7 +5,8 @@ import { foldWidth } from './text.js';
 import { createRule } from './validation.js';
 
 function parsePhone(text) {
-  const phone = parsePhoneNumberFromString(foldWidth(text), 'KR');
+  // Most countries write + as 00, which Korean dialling rules would read as a carrier prefix.
+  const phone = parsePhoneNumberFromString(foldWidth(text).replace(/^00/, '+'), 'KR');
   return phone?.isValid() ? phone : null;
 }
 

@@ -19,6 +19,10 @@ for (const text of [
   });
 }
 
+test('a leading 00 stands for the plus sign', () => {
+  assert.equal(phoneField.parse('0086 138 0013 8000'), '+8613800138000');
+});
+
 test('a contact number may be foreign, but a SIM number may not', () => {
   assert.equal(phoneField.parse('+84 (0)91 234 5678'), '+84912345678');
   assert.deepEqual(listViolations(koreanMobileField, '+84912345678'), ['koreanMobile']);
