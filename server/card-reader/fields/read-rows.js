@@ -24,9 +24,11 @@ import { getMedian } from '../statistics.js';
 const MAX_LATIN_ROW_COUNT = 4;
 const MAX_ROW_COUNT = 10;
 const MAX_ROWS_AFTER_COUNTRY = 3;
+const MIN_FIRST_LINE_LENGTH = 2;
 const MIN_COUNTRY_LENGTH = 3;
 // Relative to the height of the number.
 const MAX_LABEL_HEIGHT = 0.8;
+const MAX_VALUE_HEIGHT = 1.4;
 // In heights of the country.
 const MAX_VISA_CODE_DISTANCE = 6;
 const PROBE_WIDTH = 3 * CAP_HEIGHT;
@@ -34,7 +36,8 @@ const LABEL_PATTERN =
   /^.{0,2}NAME$|COUNTRY|REGION$|NATIONALITY|REGISTRATION|STATUS$|^SEX[MF]?$|SPECIMEN/;
 
 function createRowStrip(photo, rowBox, numberBox) {
-  const strip = createLineStrip(photo, { ...rowBox, shear: numberBox.shear });
+  const maxHeight = MAX_VALUE_HEIGHT * numberBox.height;
+  const strip = createLineStrip(photo, { ...rowBox, shear: numberBox.shear }, { maxHeight });
   return isWellFitted(strip) ? strip : refitStrip(photo, strip);
 }
 
@@ -121,7 +124,9 @@ export async function readRows(context, numberBox, rowBoxes) {
     if (!country) row = await rereadWithoutHangul(context.models, row);
     const isInName = rows.length > 0 && country === null;
     if (!isLatinValue(row) && !(isInName && isLoneInitial(row))) continue;
-    if (country && decodeText(row.steps, NAME_ALPHABET).length < MIN_COUNTRY_LENGTH) continue;
+    // Hangul or the edge of a shadow can be read as a stray letter or two.
+    const letterCount = decodeText(row.steps, NAME_ALPHABET).length;
+    if (!isInName && letterCount < (country ? MIN_COUNTRY_LENGTH : MIN_FIRST_LINE_LENGTH)) continue;
 
     const rowCountry = rows.length > 0 && (await readCountry(context.models, row));
     if (rowCountry) {

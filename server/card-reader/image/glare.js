@@ -75,14 +75,11 @@ export function hasGlareOnLine(photo, textBox) {
   const measure = (x, y) => measureSpot(photo, textBox, x, y);
   const hasHiddenEnd = (endX, direction) => {
     const outerSpots = SPOTS_PAST_END.map((step) => measure(endX + direction * step * SPOT_WIDTH));
-    const saturatedIndex = outerSpots.findIndex(isSaturated);
-    return (
-      saturatedIndex >= 0 &&
-      (outerSpots.slice(0, saturatedIndex).some(hasFadedInk) ||
-        isFadingOut(length, (distance) =>
-          measure(endX - direction * (distance + 0.5) * SPOT_WIDTH),
-        ))
-    );
+    const measureInward = (distance) => measure(endX - direction * (distance + 0.5) * SPOT_WIDTH);
+    if (!outerSpots.some(isSaturated)) return false;
+    const fade = measureInward(0).darkest - measureInward(length / SPOT_WIDTH - 1).darkest;
+    const hasFadedWord = fade > MIN_FADED_CONTRAST && outerSpots.some(hasFadedInk);
+    return hasFadedWord || isFadingOut(length, measureInward);
   };
   const hasHiddenLine = (direction) =>
     [1, 2, 3, 4].every((step) =>

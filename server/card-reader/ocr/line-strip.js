@@ -34,6 +34,7 @@ import { getMedian } from '../statistics.js';
 const MARGIN = 2.5 * CAP_HEIGHT;
 const EXTENSION_WIDTH = 5 * CAP_HEIGHT;
 const MAX_EXTENSION_COUNT = 5;
+const LEADING_RATIO = 1.5;
 const MAX_HEIGHT_GROWTH = 1.3;
 const MAX_FIT_ERROR = 0.1 * CAP_HEIGHT;
 
@@ -74,7 +75,15 @@ function eraseOutsidePhoto(photo, strip) {
 
 /** Turns a box as high as the capitals into one like the detector's. */
 export function addLeading(textBox) {
-  return { ...textBox, height: 1.5 * textBox.height };
+  return { ...textBox, height: LEADING_RATIO * textBox.height };
+}
+
+/** A shadow or the edge of the card passes for tall text, so a fit over `maxHeight` is ignored. */
+function fitLine(photo, box, maxHeight) {
+  const textBox = alignLine(photo, box);
+  return textBox.height <= maxHeight
+    ? textBox
+    : { ...box, shear: box.shear ?? 0, height: box.height / LEADING_RATIO };
 }
 
 /**
@@ -82,8 +91,12 @@ export function addLeading(textBox) {
  *
  * @returns {LineStrip}
  */
-export function createLineStrip(photo, detectedBox, { canExtendLeft = true } = {}) {
-  let textBox = alignLine(photo, detectedBox);
+export function createLineStrip(
+  photo,
+  detectedBox,
+  { canExtendLeft = true, maxHeight = Infinity } = {},
+) {
+  let textBox = fitLine(photo, detectedBox, maxHeight);
   const halfWidth = (CAP_HEIGHT * detectedBox.width) / textBox.height / 2;
   for (let extensionCount = 0; ; extensionCount++) {
     const strip = sampleStrip(photo, textBox);
@@ -103,10 +116,11 @@ export function createLineStrip(photo, detectedBox, { canExtendLeft = true } = {
       return { ...strip, glyphs, span: { left, right } };
     }
     const extendedSpan = { left: left - leftExtension, right: right + rightExtension };
-    const extendedBox = getTextBox(strip, extendedSpan);
-    textBox = alignLine(photo, { ...addLeading(extendedBox), shear: detectedBox.shear });
-    // A shadow or the edge of the card in the extension passes for much taller text.
-    if (textBox.height > MAX_HEIGHT_GROWTH * extendedBox.height) textBox = extendedBox;
+    const extendedBox = {
+      ...addLeading(getTextBox(strip, extendedSpan)),
+      shear: detectedBox.shear,
+    };
+    textBox = fitLine(photo, extendedBox, Math.min(maxHeight, MAX_HEIGHT_GROWTH * textBox.height));
   }
 }
 
@@ -128,7 +142,10 @@ export function cropStrip(strip, { left = strip.span.left, right = strip.span.ri
 /** Samples the text of `strip` again, with the baseline and height fitted to that text alone. */
 export function refitStrip(photo, strip) {
   const textBox = getTextBox(strip);
-  const refittedStrip = createLineStrip(photo, addLeading(textBox), { canExtendLeft: false });
+  const refittedStrip = createLineStrip(photo, addLeading(textBox), {
+    canExtendLeft: false,
+    maxHeight: MAX_HEIGHT_GROWTH * textBox.height,
+  });
   const textX = toStripX(refittedStrip, toPhotoPoint(textBox, -textBox.width / 2, 0));
   return cropStrip(refittedStrip, { left: textX - CAP_HEIGHT / 5 });
 }
