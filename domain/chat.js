@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { createTextField, makeOptional } from './fields.js';
-import { photoUrlField } from './photos.js';
+import { createTextField, makeOptional, photoUrlField } from './fields.js';
 import { addRules, findMissingFields } from './validation.js';
 
 export const MESSAGE_MAX_LENGTH = 2000;

@@ -53,3 +53,7 @@ export const timeField = z
   .string()
   .overwrite((time) => foldWidth(time).replace(/^\d:/, '0$&'))
   .refine((time) => /^(?:[01]\d|2[0-3]):[0-5]\d$/.test(time), createRule('time'));
+
+export const photoUrlField = z
+  .string()
+  .regex(/^\/uploads\/[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);

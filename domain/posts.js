@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
-import { createIntegerField, createTextField, languageField, makeOptional } from './fields.js';
-import { photoUrlField } from './photos.js';
+import {
+  createIntegerField,
+  createTextField,
+  languageField,
+  makeOptional,
+  photoUrlField,
+} from './fields.js';
 import { addRules, createRule } from './validation.js';
 
 export const BOARDS = ['lodging', 'trade', 'life'];

@@ -3,8 +3,8 @@ import * as ImagePicker from 'expo-image-picker';
 
 import { DeviceError } from './device-error.js';
 import { deletePhotoFile } from './photo-files.js';
+import { PHOTO_MAX_EDGE_PIXELS } from '../../domain/photos.js';
 
-const MAX_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.88;
 
 /** Shrinks a temporary photo, converts it to JPEG (the server cannot read HEIC) and deletes it. */
@@ -12,8 +12,10 @@ export async function convertToUploadJpeg(sourceUri) {
   try {
     const context = ImageManipulator.manipulate(sourceUri);
     const { width, height } = await context.renderAsync();
-    if (Math.max(width, height) > MAX_EDGE_PIXELS) {
-      context.resize(width > height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
+    if (Math.max(width, height) > PHOTO_MAX_EDGE_PIXELS) {
+      context.resize(
+        width > height ? { width: PHOTO_MAX_EDGE_PIXELS } : { height: PHOTO_MAX_EDGE_PIXELS },
+      );
     }
     const image = await context.renderAsync();
     const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });

@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 
+import { PHOTO_MAX_PIXELS } from '../../../domain/photos.js';
 import { CardReaderError } from '../errors.js';
 import { createPyramid } from './sampling.js';
 
-const MAX_PIXEL_COUNT = 50_000_000;
 const MAX_SIDE_LENGTH = 4096;
 
 // The operation cache would keep a photo in memory after its scan.
@@ -18,7 +18,7 @@ sharp.unblock({
 export async function decodePhoto(photoBuffer) {
   try {
     const { width, height } = await sharp(photoBuffer, { limitInputPixels: false }).metadata();
-    if (width * height > MAX_PIXEL_COUNT) throw new CardReaderError('too_many_pixels');
+    if (width * height > PHOTO_MAX_PIXELS) throw new CardReaderError('too_many_pixels');
 
     const { data, info } = await sharp(photoBuffer, { autoOrient: true, failOn: 'error' })
       .resize(MAX_SIDE_LENGTH, MAX_SIDE_LENGTH, { fit: 'inside', withoutEnlargement: true })

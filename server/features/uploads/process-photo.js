@@ -1,11 +1,10 @@
 import sharp from 'sharp';
 
-import { PHOTO_MAX_PIXELS } from '../../../domain/photos.js';
+import { PHOTO_MAX_EDGE_PIXELS, PHOTO_MAX_PIXELS } from '../../../domain/photos.js';
 import { AppError, createPhotoTooLargeError } from '../../errors.js';
 
 // `heif` covers AVIF. HEIC has the same container, and fails later, when it is decoded.
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
-const IMAGE_MAX_EDGE_PX = 1600;
 const THUMBNAIL_MAX_EDGE_PX = 480;
 const JPEG_QUALITY = 80;
 
@@ -29,6 +28,6 @@ export async function processPhoto(photo) {
   if (!ACCEPTED_FORMATS.includes(metadata.format)) rejectImage();
   if (metadata.width * metadata.height > PHOTO_MAX_PIXELS) throw createPhotoTooLargeError();
 
-  const image = await encodeJpeg(photo, IMAGE_MAX_EDGE_PX).catch(rejectImage);
+  const image = await encodeJpeg(photo, PHOTO_MAX_EDGE_PIXELS).catch(rejectImage);
   return { image, thumbnail: await encodeJpeg(image, THUMBNAIL_MAX_EDGE_PX) };
 }
